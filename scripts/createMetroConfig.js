@@ -1,0 +1,15 @@
+const path = require("node:path");
+
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
+
+/** Returns the Metro config of the app, or of a dev entry whose directory is `projectRoot`. */
+function createMetroConfig(projectRoot) {
+  const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
+  config.watchFolders = [path.resolve(__dirname, "..")];
+  config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
+  config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
+  config.resolver.sourceExts.push("svg");
+  return config;
+}
+
+module.exports = { createMetroConfig };

@@ -1,0 +1,47 @@
+import { cp, rm } from "node:fs/promises";
+
+import { build, type BuildOptions, context } from "esbuild";
+
+type BundleOptions = {
+  entries: { functions: string; website: string; follower: string };
+  outputDirectory: string;
+  shouldWatch?: boolean;
+};
+
+/** Bundles the functions, the two browser scripts that they serve, and the Nearby data. */
+export async function bundleFunctions({
+  entries,
+  outputDirectory,
+  shouldWatch,
+}: BundleOptions): Promise<void> {
+  const common: BuildOptions = {
+    bundle: true,
+    outdir: outputDirectory,
+    loader: { ".svg": "text" },
+    logLevel: "warning",
+  };
+  const builds: BuildOptions[] = [
+    {
+      ...common,
+      entryPoints: { index: entries.functions },
+      platform: "node",
+      target: "node20",
+      external: ["firebase-admin", "firebase-functions"],
+      define: { "process.env.NODE_ENV": '"production"' },
+    },
+    {
+      ...common,
+      entryPoints: { "website/index": entries.website, "follower/index": entries.follower },
+      target: ["safari15", "chrome100"],
+      minify: true,
+      define: { "process.env.FUNCTIONS_PORT": "undefined" },
+    },
+  ];
+
+  await rm(outputDirectory, { recursive: true, force: true });
+  await cp("functions/data", `${outputDirectory}/data`, { recursive: true });
+  for (const options of builds) {
+    await build(options);
+    if (shouldWatch) await (await context(options)).watch();
+  }
+}
