@@ -1,0 +1,5 @@
+import type { Dependencies } from "../dependencies";
+
+export function createFollowerFunctions(_dependencies: Dependencies) {
+  return {};
+}

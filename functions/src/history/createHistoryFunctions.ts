@@ -1,0 +1,5 @@
+import type { Dependencies } from "../dependencies";
+
+export function createHistoryFunctions(_dependencies: Dependencies) {
+  return {};
+}
