@@ -1,0 +1,29 @@
+import { useEffect } from "react";
+import type { DimensionValue } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { useTheme } from "../../theme/useTheme";
+
+type Props = { width?: DimensionValue; height: number; radius?: number };
+
+/** A pulsing block in the shape of loading content. Reanimated stops it under reduced motion. */
+export function Skeleton({ width = "100%", height, radius = 8 }: Props) {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+    />
+  );
+}

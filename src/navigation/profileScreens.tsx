@@ -1,0 +1,3 @@
+import { Stack } from "./Stack";
+
+export const profileScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,3 @@
+import { Stack } from "./Stack";
+
+export const tripScreens = <Stack.Group>{null}</Stack.Group>;

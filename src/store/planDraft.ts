@@ -1,0 +1,1 @@
+export const INITIAL_PLAN_DRAFT_STATE = { draft: null };
