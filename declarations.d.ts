@@ -7,3 +7,12 @@ declare module "*.svg" {
 }
 
 declare module "*.css";
+
+declare namespace NodeJS {
+  /** app.config.js fails a native build that lacks a required variable. */
+  interface ProcessEnv {
+    EXPO_PUBLIC_FUNCTIONS_URL: string;
+    EXPO_PUBLIC_FIREBASE_API_KEY: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+  }
+}

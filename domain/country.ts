@@ -2,16 +2,12 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 
 const INTERNATIONAL_EMERGENCY_NUMBER = "112";
 
-const EMERGENCY_NUMBERS: Record<string, string> = {
-  GB: "999",
-  GG: "999",
-  IM: "999",
-  JE: "999",
-  US: "911",
-  CA: "911",
-  AU: "000",
-  NZ: "111",
-};
+const EMERGENCY_NUMBERS = [
+  { number: "999", countries: ["GB", "GG", "IM", "JE", "GI", "VG", "FK"] },
+  { number: "911", countries: ["US", "CA", "PR", "VI", "GU", "AS", "MP", "BM", "KY"] },
+  { number: "000", countries: ["AU"] },
+  { number: "111", countries: ["NZ"] },
+];
 
 const INTERNATIONAL_BEACON_REGISTER_URL = "https://www.406registration.com";
 
@@ -31,7 +27,8 @@ export function getPhoneCountry(phoneNumber: string): string | null {
 }
 
 export function getEmergencyNumber(country: string | null): string {
-  return EMERGENCY_NUMBERS[country ?? ""] ?? INTERNATIONAL_EMERGENCY_NUMBER;
+  const entry = EMERGENCY_NUMBERS.find(({ countries }) => countries.includes(country ?? ""));
+  return entry?.number ?? INTERNATIONAL_EMERGENCY_NUMBER;
 }
 
 export function getBeaconRegisterUrl(country: string | null): string {

@@ -16,6 +16,8 @@ export async function bundleFunctions({
 }: BundleOptions): Promise<void> {
   const common: BuildOptions = {
     bundle: true,
+    sourcemap: "external",
+    sourcesContent: false,
     outdir: outputDirectory,
     loader: { ".svg": "text" },
     logLevel: "warning",
@@ -40,6 +42,8 @@ export async function bundleFunctions({
 
   await rm(outputDirectory, { recursive: true, force: true });
   await cp("functions/data", `${outputDirectory}/data`, { recursive: true });
+  await cp("src/assets/logo.svg", `${outputDirectory}/website/logo.svg`);
+  await cp("src/assets/icons/favicon.svg", `${outputDirectory}/website/favicon.svg`);
   for (const options of builds) {
     await build(options);
     if (shouldWatch) await (await context(options)).watch();

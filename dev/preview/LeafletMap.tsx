@@ -39,6 +39,7 @@ const toLatLng = ({ lat, lng }: { lat: number; lng: number }): LatLng => ({
 export function MapView({
   bounds,
   insets,
+  isCameraFree,
   accessibilityLabel,
   onPress,
   onGesture,
@@ -57,6 +58,7 @@ export function MapView({
   );
 
   useEffect(() => {
+    if (isCameraFree) return;
     const { centre, latSpanDeg, lonSpanDeg } = bounds;
     const { horizontal, vertical } = MAP_FIT_MARGIN;
     map?.invalidateSize().fitBounds(
@@ -70,7 +72,7 @@ export function MapView({
         animate: false,
       },
     );
-  }, [map, bounds, insets.top, insets.bottom]);
+  }, [map, isCameraFree, bounds, insets.top, insets.bottom]);
 
   useEffect(() => {
     const handlers = {

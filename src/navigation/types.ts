@@ -24,8 +24,9 @@ export type RootStackParamList = {
   PlanSummary: undefined;
   TrackOnly: undefined;
 
-  /** `prompt` opens a sheet on arrival: the offer to text the new plan, or the plan editor. */
-  ActiveTrip: { prompt?: "textPlan" | "editPlan" } | undefined;
+  /** `prompt` opens a sheet on arrival: an offer to text the contacts, or the plan editor. */
+  ActiveTrip: { prompt?: "textPlan" | "textUpdate" | "editPlan" } | undefined;
+  ChangeDestination: undefined;
   Emergency: undefined;
   RadioCall: undefined;
 

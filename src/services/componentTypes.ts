@@ -11,6 +11,8 @@ export type MapViewProps = {
   insets: { top: number; bottom: number };
   accessibilityLabel: string;
   onPress?(position: LatLng): void;
+  /** While true, the camera stays where the user put it. */
+  isCameraFree?: boolean;
   /** Called when the user pans or zooms. */
   onGesture?(): void;
   /** MapMarker and MapLine elements, directly or inside other components. */

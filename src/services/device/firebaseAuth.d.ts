@@ -1,0 +1,7 @@
+import type AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Persistence } from "firebase/auth";
+
+// The React Native build exports this function, but the package's default typings omit it.
+declare module "firebase/auth" {
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
