@@ -2,6 +2,7 @@ import type { CollectionReference, Firestore, Transaction } from "firebase-admin
 
 import type { ChecklistItem, Profile } from "../../../domain/account/account";
 import type { PushMessage } from "../../../domain/push";
+import type { Fix } from "../../../domain/track/fix";
 import type { TripEdit } from "../../../domain/trip/planChange";
 import type { Trip } from "../../../domain/trip/trip";
 
@@ -16,9 +17,15 @@ export type TripDocument = Trip & {
   checkedItemIds: string[];
   /** The `changedAt` of the edit that set each field. */
   fieldChangedAt: Record<keyof TripEdit | "flagAlpha", number>;
+  /** Recent `changedAt` values that were replaced by the server's time; they identify a retry. */
+  futureChangedAts: number[];
+  /** The last known position when Flag Alpha was raised. */
+  flagAlphaFix: Fix | null;
   reportCount: number;
   pushMessage: PushMessage | null;
 };
+
+export type SailPlanTripDocument = Extract<TripDocument, { mode: "sailPlan" }>;
 
 export function getTripsRef(firestore: Firestore) {
   return firestore.collection("trips") as CollectionReference<TripDocument>;
