@@ -26,6 +26,8 @@ export async function createSimulator({
   const { clock, store } = phone;
   const pushFeed = createPushFeed(phoneOptions.auth, phone.deliverPush);
   clock.advanceTime((await getServerState()).offsetMs);
+  // getHealth fails until the first check.
+  await runOverdueCheck();
 
   async function deliverDueFixes(): Promise<void> {
     const futureIndex = upcomingFixes.findIndex((fix) => fix.recordedAt > clock.now());

@@ -10,10 +10,20 @@ type Props = {
   value: number;
   min: number;
   max: number;
+  step?: number;
+  formatValue?(value: number): string;
   onChange(value: number): void;
 };
 
-export function Stepper({ label, value, min, max, onChange }: Props) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+  onChange,
+}: Props) {
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -22,17 +32,17 @@ export function Stepper({ label, value, min, max, onChange }: Props) {
         icon="remove"
         label={`Fewer ${label}`}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onChange(Math.max(min, value - step))}
       />
       <AppText
         aria-live="polite"
-        aria-label={`${value} ${label}`}
+        aria-label={`${formatValue(value)} ${label}`}
         variant="heading"
         isCentred
         isNumeric
         style={styles.value}
       >
-        {value}
+        {formatValue(value)}
       </AppText>
       <IconButton
         variant="tinted"
@@ -40,7 +50,7 @@ export function Stepper({ label, value, min, max, onChange }: Props) {
         icon="add"
         label={`More ${label}`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => onChange(Math.min(max, value + step))}
       />
     </View>
   );
