@@ -36,6 +36,7 @@ const SERVER_ERROR_TEXTS: Record<ErrorCode, string> = {
 
 const REFUSAL_TEXTS: Record<string, string> = {
   ...SERVER_ERROR_TEXTS,
+  locationDenied: "Shoreward needs your location to start a trip. Allow it in Settings.",
   "auth/invalid-credential": WRONG_LOGIN_TEXT,
   "auth/wrong-password": WRONG_LOGIN_TEXT,
   "auth/user-not-found": WRONG_LOGIN_TEXT,

@@ -35,6 +35,7 @@ export function createSimulatedNotifications(store: PhoneStore, clock: ClockServ
       const cancelTimer = clock.setTimer(() => showNotification(notification), delayMs);
       scheduled.set(id, { ...notification, dueAt: clock.now() + delayMs, cancelTimer });
     },
+    isScheduled: async (id) => scheduled.has(id),
     cancelNotification: async (id) => cancelNotification(id),
     onResponse: responses.subscribe,
   };

@@ -19,6 +19,8 @@ export type NotificationService = {
   /** Shows the system prompt if the user has not answered it yet. */
   requestPermission(): Promise<boolean>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
+  /** True until the OS has shown the notification. */
+  isScheduled(id: string): Promise<boolean>;
   /** Cancels the notification if it is scheduled, and dismisses it if it is showing. */
   cancelNotification(id: string): Promise<void>;
   /** Also reports, once, the response that launched the app. */

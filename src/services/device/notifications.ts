@@ -59,6 +59,8 @@ export function createNotificationService(): NotificationService {
     },
     async scheduleNotification({ id, tripId, title, body, delayMs, hasTripActions }) {
       await registerChannelAndActions();
+      // Showing a notification now does not replace a scheduled one with its id.
+      await Notifications.cancelScheduledNotificationAsync(id);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
@@ -78,6 +80,10 @@ export function createNotificationService(): NotificationService {
               }
             : { channelId: CHANNEL_ID },
       });
+    },
+    async isScheduled(id) {
+      const requests = await Notifications.getAllScheduledNotificationsAsync();
+      return requests.some(({ identifier }) => identifier === id);
     },
     async cancelNotification(id) {
       await Notifications.cancelScheduledNotificationAsync(id);
