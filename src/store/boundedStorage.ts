@@ -2,7 +2,9 @@ import { Mutex } from "async-mutex";
 
 import type { StorageService } from "../services/types";
 
-type CacheStorage = Pick<StorageService, "getItem" | "setItem" | "removeItem">;
+type CacheStorage = Pick<StorageService, "getItem" | "setItem" | "removeItem"> & {
+  entries(): Promise<[key: string, value: string][]>;
+};
 
 type IndexEntry = { key: string; length: number };
 
@@ -17,8 +19,21 @@ export function createBoundedStorage(
 ): CacheStorage {
   const mutex = new Mutex();
 
+  async function readIndex(): Promise<IndexEntry[]> {
+    return JSON.parse((await storage.getItem(indexKey)) ?? "[]");
+  }
+
+  async function readEntries(): Promise<[string, string][]> {
+    const entries: [string, string][] = [];
+    for (const { key } of await readIndex()) {
+      const value = await storage.getItem(key);
+      if (value !== null) entries.push([key, value]);
+    }
+    return entries;
+  }
+
   async function replaceItem(key: string, value: string | null): Promise<void> {
-    const previous: IndexEntry[] = JSON.parse((await storage.getItem(indexKey)) ?? "[]");
+    const previous = await readIndex();
     const others = previous.filter((entry) => entry.key !== key);
     const candidates = value === null ? others : [{ key, length: value.length }, ...others];
 
@@ -37,6 +52,7 @@ export function createBoundedStorage(
 
   return {
     getItem: (key) => storage.getItem(key),
+    entries: () => mutex.runExclusive(readEntries),
     setItem: (key, value) =>
       mutex.runExclusive(() => replaceItem(key, value.length <= maxLength ? value : null)),
     removeItem: (key) => mutex.runExclusive(() => replaceItem(key, null)),

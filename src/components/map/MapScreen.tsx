@@ -25,6 +25,7 @@ type Props = {
 };
 
 const COLLAPSED_SNAP_POINTS = [120];
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
 const MIN_VISIBLE_MAP_HEIGHT = 120;
 
 /** A full-bleed map under a bottom sheet. The camera fits the part that the sheet leaves visible. */
@@ -51,6 +52,9 @@ export function MapScreen({ map, layers, controls, footer, snapPoints, children 
       <Sheet
         index={1}
         animateOnMount={false}
+        // Leaves horizontal drags to the sheet's content, such as the replay slider.
+        activeOffsetY={DRAG_THRESHOLD}
+        failOffsetX={DRAG_THRESHOLD}
         snapPoints={snapPoints ?? COLLAPSED_SNAP_POINTS}
         enableDynamicSizing={!snapPoints}
         topInset={controlsBottom}
