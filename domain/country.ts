@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 const INTERNATIONAL_EMERGENCY_NUMBER = "112";
 
@@ -11,8 +11,13 @@ const EMERGENCY_NUMBERS = [
 
 const INTERNATIONAL_BEACON_REGISTER_URL = "https://www.406registration.com";
 
+const UK_BEACON_REGISTER_URL = "https://www.gov.uk/register-406-beacons";
+
 const BEACON_REGISTER_URLS: Record<string, string> = {
-  GB: "https://www.gov.uk/register-406-beacons",
+  GB: UK_BEACON_REGISTER_URL,
+  GG: UK_BEACON_REGISTER_URL,
+  IM: UK_BEACON_REGISTER_URL,
+  JE: UK_BEACON_REGISTER_URL,
   US: "https://beaconregistration.noaa.gov",
   CA: "https://www.canada.ca/en/air-force/services/search-rescue/beacon-registry/information.html",
   AU: "https://www.beacons.amsa.gov.au",

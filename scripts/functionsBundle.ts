@@ -19,7 +19,7 @@ export async function bundleFunctions({
     sourcemap: "external",
     sourcesContent: false,
     outdir: outputDirectory,
-    loader: { ".svg": "text" },
+    loader: { ".svg": "text", ".png": "dataurl" },
     logLevel: "warning",
   };
   const builds: BuildOptions[] = [
@@ -44,6 +44,9 @@ export async function bundleFunctions({
   await cp("functions/data", `${outputDirectory}/data`, { recursive: true });
   await cp("src/assets/logo.svg", `${outputDirectory}/website/logo.svg`);
   await cp("src/assets/icons/favicon.svg", `${outputDirectory}/website/favicon.svg`);
+  await cp("src/assets/illustrations", `${outputDirectory}/website/illustrations`, {
+    recursive: true,
+  });
   for (const options of builds) {
     await build(options);
     if (shouldWatch) await (await context(options)).watch();

@@ -1,5 +1,5 @@
 import type { Dependencies } from "../../functions/src/dependencies";
-import { FIREBASE_API_KEY, FUNCTIONS_URL, HOST, SMTP_PORT } from "../config";
+import { AUTH_EMULATOR_HOST, FIREBASE_API_KEY, FUNCTIONS_URL, HOST, SMTP_PORT } from "../config";
 import { appendLogEntry, readClockOffsetMs } from "./devStore";
 
 type Options = Pick<Dependencies, "firestore" | "auth" | "assetsDirectory"> & { smtpPort?: number };
@@ -19,6 +19,7 @@ export function createDevDependencies({ smtpPort = SMTP_PORT, ...options }: Opti
         }),
     },
     getCurrentTime: async () => (await readClockOffsetMs(firestore)) + Date.now(),
+    authOrigins: [`http://${AUTH_EMULATOR_HOST}`],
     smsGatewaySecretNames: [],
     getSmsGatewaySettings: () => ({
       smtpUrl: `smtp://${HOST}:${smtpPort}`,

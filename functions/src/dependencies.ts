@@ -19,6 +19,8 @@ export type Dependencies = {
   getCurrentTime(): Promise<number>;
   /** Holds the build's `website/`, `follower/` and `data/nearby/` directories. */
   assetsDirectory: string;
+  /** The origins that the website calls for Firebase Auth. */
+  authOrigins: string[];
   /** Secrets that a function must declare before it calls `getSmsGatewaySettings`. */
   smsGatewaySecretNames: string[];
   // Settings are functions because deployment parameters have values only during an invocation.

@@ -28,6 +28,7 @@ module.exports = createFunctions({
   push: createStoredPush(firestore),
   getCurrentTime: () => Promise.resolve(Date.now()),
   assetsDirectory: __dirname,
+  authOrigins: ["https://identitytoolkit.googleapis.com", "https://securetoken.googleapis.com"],
   smsGatewaySecretNames: [smtpUrl.name],
   getSmsGatewaySettings: () => ({
     smtpUrl: smtpUrl.value(),

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 import { type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,11 +12,12 @@ type Props = {
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   refreshControl?: ScrollViewProps["refreshControl"];
+  scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>["ref"];
   children: ReactNode;
 };
 
 /** A scrolling screen that keeps the focused input and its error above the keyboard and the footer. */
-export function Screen({ header, footer, refreshControl, children }: Props) {
+export function Screen({ header, footer, refreshControl, scrollRef, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -25,6 +26,7 @@ export function Screen({ header, footer, refreshControl, children }: Props) {
     <ScreenFrame>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl + spacing.lg}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,5 +1,5 @@
 import { useBottomSheetInternal } from "@gorhom/bottom-sheet";
-import { type Ref, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { AppText } from "./AppText";
@@ -16,6 +16,8 @@ export type TextFieldProps = Omit<
 > & {
   ref?: Ref<TextInput>;
   label: string;
+  /** A link at the end of the label's row. */
+  labelAction?: ReactNode;
   error?: string;
   hint?: string;
   unit?: string;
@@ -26,6 +28,7 @@ export type TextFieldProps = Omit<
 
 export function TextField({
   label,
+  labelAction,
   error,
   hint,
   unit,
@@ -48,9 +51,12 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="secondaryStrong">
-        {label}
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText aria-hidden variant="secondaryStrong">
+          {label}
+        </AppText>
+        {labelAction}
+      </View>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         <Input
           aria-label={label}
@@ -85,6 +91,12 @@ export function TextField({
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.sm },
+  labelRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   box: {
     flexDirection: "row",
     alignItems: "center",
