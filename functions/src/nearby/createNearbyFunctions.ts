@@ -1,5 +1,15 @@
-import type { Dependencies } from "../dependencies";
+import path from "node:path";
 
-export function createNearbyFunctions(_dependencies: Dependencies) {
-  return {};
+import { createNearbySearch } from "./nearbySearch";
+import { nearbyRequestSchema } from "../../../domain/nearby/requests";
+import type { Dependencies } from "../dependencies";
+import { defineEndpoint } from "../http/defineEndpoint";
+
+export function createNearbyFunctions(dependencies: Dependencies) {
+  const searchNearby = createNearbySearch(path.join(dependencies.assetsDirectory, "data/nearby"));
+  return {
+    getNearby: defineEndpoint(dependencies, "GET", nearbyRequestSchema, (_context, request) =>
+      searchNearby(request),
+    ),
+  };
 }

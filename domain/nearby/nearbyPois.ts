@@ -1,0 +1,24 @@
+import type { Poi } from "./poi";
+import { NEARBY_RADIUS_KM } from "./requests";
+import { calculateBearingDeg, calculateDistanceNm } from "../geo/geodesy";
+import type { LatLng } from "../geo/latLng";
+import { METRES_PER_NM } from "../units";
+
+export type NearbyPoi = Poi & { distanceNm: number; bearingDeg: number };
+
+/** Returns the POIs within `radiusKm` of `position`, nearest first. */
+export function selectNearbyPois(
+  pois: readonly Poi[],
+  position: LatLng,
+  radiusKm = NEARBY_RADIUS_KM,
+): NearbyPoi[] {
+  const radiusNm = (radiusKm * 1000) / METRES_PER_NM;
+  return pois
+    .map((poi) => ({
+      ...poi,
+      distanceNm: calculateDistanceNm(position, poi),
+      bearingDeg: calculateBearingDeg(position, poi),
+    }))
+    .filter(({ distanceNm }) => distanceNm <= radiusNm)
+    .sort((a, b) => a.distanceNm - b.distanceNm);
+}
