@@ -17,14 +17,15 @@ export function SignedInNavigator() {
 
   // An active trip stays reachable whatever the state of the account.
   if (!account && !hasActiveTrip) return <AccountLoadingScreen />;
+  const canUseTabs = account?.profile?.registrationComplete || hasActiveTrip;
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {account?.profile?.registrationComplete || hasActiveTrip ? (
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-      ) : (
-        <Stack.Screen name="CompleteRegistration" component={CompleteRegistrationScreen} />
-      )}
+      {/* One route for both, so that Back has a target when registration changes under an open screen. */}
+      <Stack.Screen
+        name="Tabs"
+        component={canUseTabs ? TabNavigator : CompleteRegistrationScreen}
+      />
       {planScreens}
       {tripScreens}
       {historyScreens}

@@ -13,7 +13,7 @@ export type RootStackParamList = {
   Register: undefined;
   ResetPassword: { email: string };
 
-  CompleteRegistration: undefined;
+  /** Shows Complete Registration until the account is complete. */
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SignInAgain: undefined;
 
