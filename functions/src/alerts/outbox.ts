@@ -6,6 +6,7 @@ import type {
 } from "firebase-admin/firestore";
 
 import type { Contact } from "../../../domain/account/account";
+import type { TripNames } from "../../../domain/alerts/skipperOnVessel";
 
 /**
  * `outbox/{tripId}_{contactId}`. All of a trip's texts to one contact pass through one row, so its
@@ -17,7 +18,7 @@ export type OutboxRow = {
   tripId: string;
   contact: Contact;
   /** For the follow-up to a trip that has been deleted. */
-  names: { skipperName: string; vesselName: string };
+  names: TripNames;
   /** Null, like `pendingSince`, while the row has nothing to send. */
   nextAttemptAt: number | null;
   pendingSince: number | null;
@@ -46,4 +47,18 @@ export async function readOutboxRowRefs(
 ): Promise<OutboxRowRef[]> {
   const rows = await transaction.get(getOutboxRef(firestore).where("tripId", "==", tripId));
   return rows.docs.map(({ ref }) => ref);
+}
+
+export function isRowDue({ nextAttemptAt, lease }: OutboxRow, now: number): boolean {
+  const isLeased = lease ? lease.expiresAt > now : false;
+  return nextAttemptAt !== null && nextAttemptAt <= now && !isLeased;
+}
+
+/** Keeps a row that has nothing to send only while its contact may still need a follow-up. */
+export function writeIdleRow(transaction: Transaction, rowRef: OutboxRowRef, row: OutboxRow): void {
+  if (row.mayHaveBeenAlerted) {
+    transaction.set(rowRef, { ...row, nextAttemptAt: null, pendingSince: null, lease: null });
+  } else {
+    transaction.delete(rowRef);
+  }
 }

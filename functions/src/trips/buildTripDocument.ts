@@ -51,6 +51,7 @@ export function buildTripDocument(
     batteryPercent: null,
     reportCount: 0,
     pushMessage: null,
+    wasOverdue: false,
   };
 
   let trip: TripDocument;

@@ -1,6 +1,7 @@
 import type { CollectionReference, Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { ChecklistItem, Profile } from "../../../domain/account/account";
+import type { TrackSummary } from "../../../domain/history/pastTrip";
 import type { PushMessage } from "../../../domain/push";
 import type { Fix } from "../../../domain/track/fix";
 import type { TripEdit } from "../../../domain/trip/planChange";
@@ -23,6 +24,10 @@ export type TripDocument = Trip & {
   flagAlphaFix: Fix | null;
   reportCount: number;
   pushMessage: PushMessage | null;
+  /** Stays true after an extension or the end. */
+  wasOverdue: boolean;
+  /** Cached by `listTrips` once the trip has ended. */
+  summary?: TrackSummary;
 };
 
 export type SailPlanTripDocument = Extract<TripDocument, { mode: "sailPlan" }>;
