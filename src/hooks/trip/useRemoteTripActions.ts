@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useEndTrip } from "./useEndTrip";
+import { useGuardedAction } from "./useGuardedAction";
+import { useServices } from "../../store/ServicesContext";
+import { useTrackerState } from "../common/useTrackerState";
+
+/** Returns the offers for a trip that is active on the server but not on this phone, if there is one. */
+export function useRemoteTripActions() {
+  const { tracker } = useServices();
+  const navigation = useNavigation();
+  const remoteTrip = useTrackerState((state) => state.remoteTrip);
+  const runAction = useGuardedAction();
+  const { confirmEnd } = useEndTrip({ isRemote: true });
+
+  async function handleResume() {
+    const isResumed = await runAction("Couldn’t resume the trip", tracker.resumeRemoteTrip);
+    if (isResumed) navigation.navigate("ActiveTrip", undefined, { pop: true });
+  }
+
+  if (!remoteTrip) return [];
+  return [
+    { label: "Resume that trip", onPress: handleResume },
+    { label: "End that trip", onPress: () => confirmEnd(remoteTrip) },
+  ];
+}
