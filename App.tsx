@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { CrashBoundary } from "./src/components/emergency/CrashBoundary";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import type { AppServices } from "./src/services/appServices";
 import { ServicesContext } from "./src/store/ServicesContext";
@@ -18,7 +19,9 @@ export function App({ services }: Props) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <RootNavigator />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
