@@ -1,6 +1,8 @@
+import * as z from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { CLOCK_OFFSET_KEY } from "./storageKeys";
+import { MINUTE_MS } from "../../domain/units";
 import type { ClockService, Services } from "../services/types";
 
 export type ServerClock = ClockService & {
@@ -10,9 +12,14 @@ export type ServerClock = ClockService & {
   loaded: Promise<void>;
   /** Call as a request leaves, and call the result with the response's `serverTime`. */
   startSample(): (serverTime: number) => void;
+  /** False if no recent response confirms the offset, so the phone's clock may have changed. */
+  isVerified(): boolean;
 };
 
 const TOLERANCE_MS = 2000;
+const MAX_SAMPLE_AGE_MS = 5 * MINUTE_MS;
+
+const storedOffsetSchema = z.coerce.number().int().catch(0);
 
 /** Returns the phone's clock corrected to the server's, which decides when a trip is overdue. */
 export function createServerClock({
@@ -23,12 +30,17 @@ export function createServerClock({
   const store = createStore(() => ({ clockOffsetMs: 0 }));
   const loaded = storage
     .getItem(CLOCK_OFFSET_KEY)
-    .then((value) => store.setState({ clockOffsetMs: Number(value) }), crashReports.captureError);
+    .then((value) => store.setState({ clockOffsetMs: storedOffsetSchema.parse(value) }))
+    .catch(crashReports.captureError);
+  let sampledAt = -Infinity;
 
   function startSample() {
     const sentAt = clock.now();
     return (serverTime: number) => {
       const uncertaintyMs = (clock.now() - sentAt) / 2;
+      // A negative round trip means that the phone's clock was set back during the request.
+      if (uncertaintyMs < 0) return;
+      sampledAt = sentAt;
       const clockOffsetMs = Math.round(serverTime - sentAt - uncertaintyMs);
       // The server's reading lies anywhere in the round trip, so a slow response is no evidence.
       const differenceMs = Math.abs(clockOffsetMs - store.getState().clockOffsetMs);
@@ -44,5 +56,6 @@ export function createServerClock({
     store,
     loaded,
     startSample,
+    isVerified: () => Math.abs(clock.now() - sampledAt) <= MAX_SAMPLE_AGE_MS,
   };
 }

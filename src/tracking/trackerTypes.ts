@@ -30,7 +30,7 @@ export type MonitoringStatus =
       pendingEtaAt: number | null;
       deliveries: AlertDelivery[] | null;
     }
-  /** `alert` is null for a track-only trip, and for a plan whose registration is unacknowledged. */
+  /** `alert` is null for a track-only trip, an unacknowledged registration and an acknowledged end. */
   | { kind: "endPending"; alert: ScheduledAlert | null }
   | { kind: "rejected"; alert: ScheduledAlert | null; rejection: Rejection }
   | { kind: "trackOnly"; isRegistered: boolean };
@@ -43,6 +43,8 @@ export type TrackedTrip = {
   /** `recordedAt` of the newest position that the server has acknowledged. */
   lastReportAt: number | null;
   isFlagAlphaPending: boolean;
+  /** The server has the end, so only reports are left to send. */
+  isEndAcknowledged: boolean;
   /** The boat has been away from the destination and is now near it. */
   hasArrived: boolean;
   /** Along the remaining route, through the waypoint until it is passed. Null without a plan or fix. */
@@ -91,7 +93,7 @@ export type Tracker = {
   endRemoteTrip(): Promise<void>;
   /** Sends a rejected request again where that can help, and otherwise clears the rejection. */
   resolveRejection(tripId: string): Promise<void>;
-  /** Removes an ended trip's unsent reports from the phone, after the server deleted the trip. */
+  /** Removes an ended trip that the server has rejected, with its unsent reports. */
   discardTrip(tripId: string): Promise<void>;
   /** Ignores the backoff, and reloads after a failed load. Never rejects. */
   syncNow(): Promise<void>;
