@@ -6,6 +6,14 @@ import { METRES_PER_NM } from "../units";
 
 export type NearbyPoi = Poi & { distanceNm: number; bearingDeg: number };
 
+export function toNearbyPoi(poi: Poi, position: LatLng): NearbyPoi {
+  return {
+    ...poi,
+    distanceNm: calculateDistanceNm(position, poi),
+    bearingDeg: calculateBearingDeg(position, poi),
+  };
+}
+
 /** Returns the POIs within `radiusKm` of `position`, nearest first. */
 export function selectNearbyPois(
   pois: readonly Poi[],
@@ -14,11 +22,7 @@ export function selectNearbyPois(
 ): NearbyPoi[] {
   const radiusNm = (radiusKm * 1000) / METRES_PER_NM;
   return pois
-    .map((poi) => ({
-      ...poi,
-      distanceNm: calculateDistanceNm(position, poi),
-      bearingDeg: calculateBearingDeg(position, poi),
-    }))
+    .map((poi) => toNearbyPoi(poi, position))
     .filter(({ distanceNm }) => distanceNm <= radiusNm)
     .sort((a, b) => a.distanceNm - b.distanceNm);
 }
