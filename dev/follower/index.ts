@@ -1,0 +1,4 @@
+import { createLeafletMap } from "./leafletMap";
+import { startFollowerPage } from "../../website/follower/startFollowerPage";
+
+startFollowerPage(createLeafletMap);

@@ -1,0 +1,4 @@
+import { createGoogleMap } from "./googleMap";
+import { startFollowerPage } from "./startFollowerPage";
+
+startFollowerPage(createGoogleMap);
