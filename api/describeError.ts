@@ -24,6 +24,8 @@ const SERVER_ERROR_TEXTS: Record<ErrorCode, string> = {
   lastContactInUse:
     "This is your only emergency contact and a trip is under way. Add another contact or end the trip first.",
   duplicateContact: "One of your contacts already has that mobile number.",
+  followUpPending:
+    "Your contacts haven’t been told yet that your overdue trip has ended. Try again in a few minutes.",
   tripDeleted: "That trip has been deleted.",
   bodyTooLarge: "That was too much to send at once.",
   etaTooFar: `Your ETA can be at most ${LIMITS.etaDaysAhead} days ahead.`,

@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   vesselInUse: 409,
   lastContactInUse: 409,
   duplicateContact: 409,
+  followUpPending: 409,
   tripDeleted: 410,
   bodyTooLarge: 413,
   etaTooFar: 422,

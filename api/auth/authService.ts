@@ -54,7 +54,11 @@ export function createAuthService(auth: Auth): AuthService {
     signIn: (email, password) => awaitAuthCall(signInWithEmailAndPassword(auth, email, password)),
     createLogin: (email, password) =>
       awaitAuthCall(createUserWithEmailAndPassword(auth, email, password)),
-    sendPasswordReset: (email) => awaitAuthCall(sendPasswordResetEmail(auth, email)),
+    sendPasswordReset: (email) =>
+      awaitAuthCall(sendPasswordResetEmail(auth, email)).catch((error) => {
+        // A project without enumeration protection reveals an unknown address; the app does not.
+        if (error.code !== "auth/user-not-found") throw error;
+      }),
     signOut: () => signOut(auth),
     getIdToken: (forceRefresh) => applyRequestTimeout(getIdToken(auth, forceRefresh)),
     onUserChanged: (listener) =>
