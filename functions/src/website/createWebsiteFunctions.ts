@@ -1,5 +1,0 @@
-import type { Dependencies } from "../dependencies";
-
-export function createWebsiteFunctions(_dependencies: Dependencies) {
-  return {};
-}
