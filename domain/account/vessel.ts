@@ -26,13 +26,16 @@ export const VESSEL_TYPE_LABELS: Record<VesselType, string> = {
   other: "Other",
 };
 
+export const MAX_HULL_COLOUR_LENGTH = 30;
+export const MAX_SAIL_NUMBER_LENGTH = 20;
+
 export const vesselSchema = z.object({
   id: idSchema,
   name: z.string().trim().min(1).max(LIMITS.vesselNameLength),
   type: vesselTypeSchema,
   lengthM: z.number().min(LIMITS.vesselLengthM.min).max(LIMITS.vesselLengthM.max),
-  hullColour: z.string().trim().min(1).max(30),
-  sailNumber: z.string().trim().min(1).max(20).nullable(),
+  hullColour: z.string().trim().min(1).max(MAX_HULL_COLOUR_LENGTH),
+  sailNumber: z.string().trim().min(1).max(MAX_SAIL_NUMBER_LENGTH).nullable(),
   callSign: z
     .string()
     .regex(/^[A-Z0-9]{3,10}$/)
