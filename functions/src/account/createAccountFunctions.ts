@@ -1,63 +1,36 @@
+import { saveChecklist } from "./checklist";
+import { deleteContact, reorderContacts, saveContact } from "./contacts";
+import { deleteAccount } from "./deleteAccount";
+import { getAccount } from "./getAccount";
+import { acceptDisclaimer, saveProfile } from "./profile";
+import { deleteVessel, saveVessel } from "./vessels";
 import {
+  reorderContactsRequestSchema,
   saveChecklistRequestSchema,
   saveContactRequestSchema,
   saveProfileRequestSchema,
   saveVesselRequestSchema,
 } from "../../../domain/account/requests";
-import { emptyRequestSchema } from "../../../domain/primitives";
+import { emptyRequestSchema, idRequestSchema } from "../../../domain/primitives";
 import type { Dependencies } from "../dependencies";
-import { updateAccount } from "./updateAccount";
-import { upsertById } from "./upsertById";
-import { getUserRef, toAccount } from "./userDocument";
 import { defineEndpoint } from "../http/defineEndpoint";
 
 export function createAccountFunctions(dependencies: Dependencies) {
   return {
-    getAccount: defineEndpoint(
-      dependencies,
-      "GET",
-      emptyRequestSchema,
-      async ({ firestore, userId }) =>
-        toAccount((await getUserRef(firestore, userId).get()).data()),
-    ),
-    saveProfile: defineEndpoint(dependencies, "POST", saveProfileRequestSchema, (context, input) =>
-      updateAccount(context, ({ profile }) => ({
-        profile: {
-          id: context.userId,
-          createdAt: context.now,
-          disclaimerAcceptedAt: null,
-          registrationComplete: false,
-          ...profile,
-          ...input,
-          email: context.email,
-        },
-      })),
-    ),
-    acceptDisclaimer: defineEndpoint(dependencies, "POST", emptyRequestSchema, (context) =>
-      updateAccount(context, ({ profile }) => ({
-        profile: profile && {
-          ...profile,
-          disclaimerAcceptedAt: profile.disclaimerAcceptedAt ?? context.now,
-        },
-      })),
-    ),
-    saveVessel: defineEndpoint(dependencies, "POST", saveVesselRequestSchema, (context, vessel) =>
-      updateAccount(context, ({ vessels }) => ({
-        vessels: upsertById(vessels, { ...vessel, updatedAt: context.now }),
-      })),
-    ),
-    saveContact: defineEndpoint(
+    getAccount: defineEndpoint(dependencies, "GET", emptyRequestSchema, getAccount),
+    deleteAccount: defineEndpoint(dependencies, "POST", emptyRequestSchema, deleteAccount),
+    saveProfile: defineEndpoint(dependencies, "POST", saveProfileRequestSchema, saveProfile),
+    acceptDisclaimer: defineEndpoint(dependencies, "POST", emptyRequestSchema, acceptDisclaimer),
+    saveVessel: defineEndpoint(dependencies, "POST", saveVesselRequestSchema, saveVessel),
+    deleteVessel: defineEndpoint(dependencies, "POST", idRequestSchema, deleteVessel),
+    saveContact: defineEndpoint(dependencies, "POST", saveContactRequestSchema, saveContact),
+    deleteContact: defineEndpoint(dependencies, "POST", idRequestSchema, deleteContact),
+    reorderContacts: defineEndpoint(
       dependencies,
       "POST",
-      saveContactRequestSchema,
-      (context, contact) =>
-        updateAccount(context, ({ contacts }) => ({ contacts: upsertById(contacts, contact) })),
+      reorderContactsRequestSchema,
+      reorderContacts,
     ),
-    saveChecklist: defineEndpoint(
-      dependencies,
-      "POST",
-      saveChecklistRequestSchema,
-      (context, { items }) => updateAccount(context, () => ({ checklist: items })),
-    ),
+    saveChecklist: defineEndpoint(dependencies, "POST", saveChecklistRequestSchema, saveChecklist),
   };
 }

@@ -1,5 +1,6 @@
 import { getUserRef, toAccount } from "./userDocument";
 import type { Account } from "../../../domain/account/account";
+import { isRegistrationComplete } from "../../../domain/account/registrationSteps";
 import type { RequestContext } from "../http/defineEndpoint";
 import { HttpError } from "../http/httpError";
 import { getTripsRef, readActiveTrip, type TripDocument } from "../trips/tripDocument";
@@ -19,14 +20,12 @@ export function updateAccount(
     const previous = toAccount((await transaction.get(userRef)).data());
     const activeTrip = await readActiveTrip(firestore, transaction, userId);
 
-    const { profile, vessels, contacts, checklist } = {
-      ...previous,
-      ...change(previous, activeTrip),
-    };
+    const changed = { ...previous, ...change(previous, activeTrip) };
+    const { profile, contacts } = changed;
     if (!profile)
       throw new HttpError("accountNotFound", "The account has no profile; call saveProfile first");
-    const registrationComplete = vessels.length > 0 && contacts.length > 0;
-    const account = { profile: { ...profile, registrationComplete }, vessels, contacts, checklist };
+    const registrationComplete = isRegistrationComplete(changed);
+    const account = { ...changed, profile: { ...profile, registrationComplete } };
 
     transaction.set(userRef, { ...account, formatVersion: 1 });
     if (activeTrip) {
