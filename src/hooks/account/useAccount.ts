@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { getAccount } from "../../../api/account/getAccount";
+import { syncAccount } from "./syncAccount";
 import { type Account, EMPTY_ACCOUNT } from "../../../domain/account/account";
 import { useServices } from "../../store/ServicesContext";
 import { useUserStores } from "../../store/UserStoresContext";
@@ -8,11 +8,11 @@ import { useUserStores } from "../../store/UserStoresContext";
 const ACCOUNT_QUERY_KEY = ["account"];
 
 export function useAccountQuery() {
-  const { api } = useServices();
-  const { persisters } = useUserStores();
+  const services = useServices();
+  const { persisters, preferences } = useUserStores();
   return useQuery<Account>({
     queryKey: ACCOUNT_QUERY_KEY,
-    queryFn: () => getAccount(api),
+    queryFn: () => syncAccount(services, preferences.getState()),
     persister: persisters.account.persisterFn,
   });
 }

@@ -1,10 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { RefreshControl } from "react-native";
+
+import { ErrorNotice } from "../../components/common/ErrorNotice";
+import { ListCard } from "../../components/common/ListCard";
+import { ListRow } from "../../components/common/ListRow";
+import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
 import { ScreenTitle } from "../../components/common/ScreenTitle";
+import { SkeletonRows } from "../../components/common/SkeletonRows";
+import { AccountActions } from "../../components/profile/AccountActions";
+import { AccountLinks } from "../../components/profile/AccountLinks";
+import { useAccountQuery } from "../../hooks/account/useAccount";
+import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
+import { useSession } from "../../hooks/common/useSession";
+import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
+import { useServices } from "../../store/ServicesContext";
+import { useTheme } from "../../theme/useTheme";
 
 export function ProfileScreen() {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { storeReview } = useServices();
+  const { status } = useSession();
+  const { data: account, error, isFetching, isPending } = useAccountQuery();
+  const refresh = useAccountRefresh();
+  const runAction = useGuardedAction();
+
   return (
-    <Screen>
+    <Screen
+      refreshControl={
+        <RefreshControl
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+    >
       <ScreenTitle title="Profile" />
+      {status === "expired" ? (
+        <Notice
+          tone="warning"
+          title="Your sign-in has expired"
+          actions={[{ label: "Sign in again", onPress: () => navigation.navigate("SignInAgain") }]}
+        />
+      ) : (
+        <ErrorNotice
+          title={account ? "Showing what’s saved on this phone" : "Couldn’t load your account"}
+          error={isFetching ? null : error}
+          onRetry={refresh.mutate}
+        />
+      )}
+      {isPending && <SkeletonRows rowCount={4} label="Loading your account" />}
+      {account && <AccountLinks account={account} />}
+      <ListCard>
+        <ListRow
+          icon="help-buoy"
+          title="Safety and data credits"
+          onPress={() => navigation.navigate("SafetyInformation")}
+        />
+        <ListRow
+          icon="star"
+          title="Rate the app"
+          onPress={() => runAction("Couldn’t open the store", storeReview.openStorePage)}
+        />
+      </ListCard>
+      <AccountActions />
     </Screen>
   );
 }

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
+import { useOpenLink } from "../../hooks/profile/useOpenLink";
+import { useServices } from "../../store/ServicesContext";
+import { spacing } from "../../theme/metrics";
+import { AppText } from "../common/AppText";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { ErrorNotice } from "../common/ErrorNotice";
+import { Notice } from "../common/Notice";
+
+export function WebsiteCard() {
+  const { functionsUrl } = useServices();
+  const openLink = useOpenLink();
+  const refresh = useAccountRefresh();
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <AppText variant="bodyStrong">Finish on the website</AppText>
+        <AppText variant="secondary" color="textMuted">
+          Sign in there with the same email and password, then come back and refresh.
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          label="Open website"
+          onPress={() => openLink(`${functionsUrl}/website/`)}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label="Refresh"
+          isLoading={refresh.isPending}
+          onPress={refresh.mutate}
+          style={styles.action}
+        />
+      </View>
+      <ErrorNotice title="Couldn’t refresh" error={refresh.error} />
+      {refresh.isSuccess && <Notice tone="primary" title="Up to date, but not finished yet" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { flexGrow: 1 },
+});
