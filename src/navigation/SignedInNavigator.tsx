@@ -6,6 +6,7 @@ import { TabNavigator } from "./TabNavigator";
 import { tripScreens } from "./tripScreens";
 import { useAccountQuery } from "../hooks/account/useAccount";
 import { useTrackerState } from "../hooks/common/useTrackerState";
+import { useHistorySync } from "../hooks/history/useHistorySync";
 import { useTripNotifications } from "../hooks/trip/useTripNotifications";
 import { AccountLoadingScreen } from "../screens/auth/AccountLoadingScreen";
 import { CompleteRegistrationScreen } from "../screens/auth/CompleteRegistrationScreen";
@@ -14,6 +15,7 @@ export function SignedInNavigator() {
   const { data: account } = useAccountQuery();
   const hasActiveTrip = useTrackerState((state) => state.activeTrip !== null);
   useTripNotifications();
+  useHistorySync();
 
   // An active trip stays reachable whatever the state of the account.
   if (!account && !hasActiveTrip) return <AccountLoadingScreen />;
