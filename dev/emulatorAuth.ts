@@ -10,12 +10,15 @@ import {
 import { AUTH_EMULATOR_HOST, FIREBASE_API_KEY, PROJECT_ID } from "./config";
 
 /** Returns a new Firebase Auth client that is connected to the emulator. */
-export function createEmulatorAuth(persistence: Persistence = inMemoryPersistence): Auth {
+export function createEmulatorAuth(
+  persistence: Persistence = inMemoryPersistence,
+  emulatorUrl = `http://${AUTH_EMULATOR_HOST}`,
+): Auth {
   const app = initializeApp(
     { apiKey: FIREBASE_API_KEY, projectId: PROJECT_ID },
     `client${getApps().length}`,
   );
   const auth = initializeAuth(app, { persistence });
-  connectAuthEmulator(auth, `http://${AUTH_EMULATOR_HOST}`, { disableWarnings: true });
+  connectAuthEmulator(auth, emulatorUrl, { disableWarnings: true });
   return auth;
 }

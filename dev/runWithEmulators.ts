@@ -1,28 +1,23 @@
 // Usage: tsx dev/runWithEmulators.ts [--watch] <command> [arguments…]
 // Runs the command while the Firebase emulators and the local SMS gateway are up.
 
-import { spawn } from "node:child_process";
+import { type ChildProcessByStdio, spawn } from "node:child_process";
+import { once } from "node:events";
+import type { Readable } from "node:stream";
 
+import { bundleFunctions } from "../scripts/functionsBundle";
 import { OFFLINE_ENVIRONMENT, PROJECT_ID, SMTP_PORT } from "./config";
 import { getEmulatorFirestore } from "./emulatorAdmin";
 import { appendLogEntry } from "./functions/devStore";
 import { startSmsGateway } from "./smsGateway";
-import { bundleFunctions } from "../scripts/functionsBundle";
 
-async function runWithEmulators(command: string, shouldWatch: boolean) {
-  await bundleFunctions({
-    entries: {
-      functions: "dev/functions/index.ts",
-      website: "dev/website/index.tsx",
-      follower: "dev/follower/index.ts",
-    },
-    outputDirectory: "dev/functions/lib",
-    shouldWatch,
-  });
-  await startSmsGateway(SMTP_PORT, (text) =>
-    appendLogEntry(getEmulatorFirestore(), { kind: "text", ...text }),
-  );
+const DEV_ENTRIES = {
+  functions: "dev/functions/index.ts",
+  website: "dev/website/index.tsx",
+  follower: "dev/follower/index.ts",
+};
 
+function spawnEmulators() {
   const options = [
     "--config",
     "firebase.dev.json",
@@ -31,16 +26,55 @@ async function runWithEmulators(command: string, shouldWatch: boolean) {
     "--log-verbosity",
     "QUIET",
   ];
-  const emulators = spawn("firebase", ["emulators:exec", ...options, command], {
-    stdio: "inherit",
+  const emulators = spawn("firebase", ["emulators:start", ...options], {
+    stdio: ["ignore", "pipe", "inherit"],
     // npm_config_offline skips the CLI's 10 s version check.
-    env: { ...process.env, ...OFFLINE_ENVIRONMENT, npm_config_offline: "true", EXPO_OFFLINE: "1" },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, npm_config_offline: "true" },
+    // In its own process group the CLI gets one SIGINT, from us. A second would orphan Firestore.
+    detached: true,
   });
+  // Standard output is left to the command.
+  emulators.stdout.pipe(process.stderr);
+  return emulators;
+}
 
-  // Ctrl-C also reaches the CLI, which needs time to stop the emulators.
-  process.on("SIGINT", () => {});
-  emulators.on("exit", (exitCode) => process.exit(exitCode ?? 1));
+function waitUntilReady(emulators: ChildProcessByStdio<null, Readable, null>): Promise<void> {
+  return new Promise((resolve) => {
+    emulators.stdout.on(
+      "data",
+      (chunk) => String(chunk).includes("All emulators ready") && resolve(),
+    );
+  });
+}
+
+async function runWithEmulators(
+  [command = "", ...commandArguments]: string[],
+  shouldWatch: boolean,
+) {
+  await bundleFunctions({
+    entries: DEV_ENTRIES,
+    outputDirectory: "dev/functions/lib",
+    shouldWatch,
+  });
+  await startSmsGateway(SMTP_PORT, (text) =>
+    appendLogEntry(getEmulatorFirestore(), { kind: "text", ...text }),
+  );
+
+  let exitCode = 1;
+  const emulators = spawnEmulators().on("exit", () => process.exit(exitCode));
+  const stopEmulators = () => emulators.killed || emulators.kill("SIGINT");
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stopEmulators);
+  await waitUntilReady(emulators);
+
+  const child = spawn(command, commandArguments, {
+    stdio: "inherit",
+    env: { ...process.env, EXPO_OFFLINE: "1" },
+  });
+  process.on("exit", () => child.kill());
+  await once(child, "exit");
+  exitCode = child.exitCode ?? 1;
+  stopEmulators();
 }
 
 const shouldWatch = process.argv[2] === "--watch";
-void runWithEmulators(process.argv.slice(shouldWatch ? 3 : 2).join(" "), shouldWatch);
+void runWithEmulators(process.argv.slice(shouldWatch ? 3 : 2), shouldWatch);

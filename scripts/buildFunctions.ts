@@ -1,10 +1,3 @@
-import { bundleFunctions } from "./functionsBundle";
+import { bundleFunctions, PRODUCTION_BUNDLE } from "./functionsBundle";
 
-void bundleFunctions({
-  entries: {
-    functions: "functions/src/index.ts",
-    website: "website/index.tsx",
-    follower: "website/follower/index.ts",
-  },
-  outputDirectory: "functions/lib",
-});
+void bundleFunctions(PRODUCTION_BUNDLE);

@@ -8,6 +8,15 @@ type BundleOptions = {
   shouldWatch?: boolean;
 };
 
+export const PRODUCTION_BUNDLE: BundleOptions = {
+  entries: {
+    functions: "functions/src/index.ts",
+    website: "website/index.tsx",
+    follower: "website/follower/index.ts",
+  },
+  outputDirectory: "functions/lib",
+};
+
 /** Bundles the functions, the two browser scripts that they serve, and the Nearby data. */
 export async function bundleFunctions({
   entries,
