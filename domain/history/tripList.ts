@@ -19,6 +19,10 @@ export function mergeTrips(preferred: PastTrip[], others: PastTrip[]): PastTrip[
   );
 }
 
+export function omitTrip(trips: PastTrip[], tripId: string): PastTrip[] {
+  return trips.filter(({ trip }) => trip.id !== tripId);
+}
+
 export type MonthSection = { key: string; distanceNm: number; data: PastTrip[] };
 
 /** Keeps the order of `trips`. A section's `key` is its month, such as `June 2027`. */

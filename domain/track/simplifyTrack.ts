@@ -7,11 +7,15 @@ import { type Point, projectPosition } from "../geo/projectPosition";
 /** Douglas-Peucker is quadratic and deeply recursive on a regular zigzag, such as a boat tacking. */
 const BATCH_SIZE = 500;
 
+/** Skips the library's radial pass, which cuts off the turning point of an out-and-back track. */
+const IS_HIGH_QUALITY = true;
+
 function simplifyInBatches<Vertex extends Point>(vertices: Vertex[], tolerance: number): Vertex[] {
   const retained: Vertex[] = [];
   for (let start = 0; start < vertices.length; start += BATCH_SIZE) {
+    const batch = vertices.slice(start, start + BATCH_SIZE);
     // simplify-js returns the objects that it was given, but its types are not generic.
-    retained.push(...(simplify(vertices.slice(start, start + BATCH_SIZE), tolerance) as Vertex[]));
+    retained.push(...(simplify(batch, tolerance, IS_HIGH_QUALITY) as Vertex[]));
   }
   return retained;
 }
