@@ -12,7 +12,7 @@ const { lat: latSchema, lon: lonSchema } = latLngSchema.shape;
 const geometrySchema = z.array(latLngSchema.nullable()).default([]);
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: z.enum(["node", "way", "relation", "area", "count"]),
   id: z.number(),
   tags: z.record(z.string(), z.string()).default({}),
   lat: latSchema.optional(),
