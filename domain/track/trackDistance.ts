@@ -4,6 +4,7 @@ import type { LatLng } from "../geo/latLng";
 import { HOUR_MS, METRES_PER_NM, SECOND_MS } from "../units";
 
 const MAX_SPEED_METRES_PER_SEC = 50;
+const METRES_PER_DEGREE = 111_200;
 
 /** Exceeds GPS jitter and the usual swing at anchor. */
 const MIN_LEG_M = 45;
@@ -21,7 +22,10 @@ export function isNullPosition({ lat, lon }: LatLng): boolean {
 export function isReachable(from: Fix, to: Fix): boolean {
   const elapsedSec = Math.abs(to.recordedAt - from.recordedAt) / SECOND_MS;
   const rangeM = MAX_SPEED_METRES_PER_SEC * elapsedSec + sumAccuraciesM(from, to);
-  return calculateDistanceNm(from, to) * METRES_PER_NM <= rangeM;
+  // This bound settles almost every pair without trigonometry.
+  const upperBoundM =
+    (Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon)) * METRES_PER_DEGREE;
+  return upperBoundM <= rangeM || calculateDistanceNm(from, to) * METRES_PER_NM <= rangeM;
 }
 
 function sumAccuraciesM(first: Fix, second: Fix): number {

@@ -1,5 +1,5 @@
-import { batteryPercentSchema } from "../../domain/trip/trip";
 import type { AccountContext } from "./trackerDependencies";
+import { batteryPercentSchema } from "../../domain/trip/trip";
 
 /** Publishes and returns the battery level. An unreadable level is null, and never fails an upload. */
 export async function refreshBatteryPercent({

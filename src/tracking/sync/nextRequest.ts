@@ -23,8 +23,8 @@ export type SyncRequest =
 
 type ScheduledRequest = { request: SyncRequest; dueAt: number };
 
-/** About 0.5 KB, so that the newest position passes in a short spell of signal. */
-const FIRST_BATCH_SIZE = 10;
+/** Under 1 KB, so that the newest position arrives quickly, yet more than one upload period holds. */
+const FIRST_BATCH_SIZE = 20;
 /** About 11 KB: 2 s at 50 kbit/s, and within the request timeout down to 8 kbit/s. */
 const BATCH_SIZE = 250;
 const UPLOAD_PERIOD_MS = 15 * SECOND_MS;

@@ -1,0 +1,223 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../domain/units";
+import { FAULTS } from "../../../tests/support/faultyNetwork";
+import {
+  ACCOUNT,
+  flushPromises,
+  START_AT,
+  startTracker,
+  USER,
+} from "../../../tests/support/trackerHarness";
+import { buildSailPlanRequest } from "../../../tests/support/tripRequests";
+
+async function startWithRemoteTrip() {
+  const app = await startTracker();
+  const { trip } = app.server.registerTrip(buildSailPlanRequest({ account: ACCOUNT }, app.now));
+  return { app, remoteTripId: trip.id };
+}
+
+describe("another active trip", () => {
+  it("is offered after a reinstall", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+
+    await app.restartApp();
+
+    expect(app.getState().remoteTrip.id).toBe(remoteTripId);
+  });
+
+  it("rejects the new trip, which keeps recording and is not sent again", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+
+    await app.startTrip();
+    await app.runLocationTask(10 * MINUTE_MS, MINUTE_MS);
+
+    expect(app.getState()).toMatchObject({
+      remoteTrip: { id: remoteTripId },
+      activeTrip: {
+        pendingReportCount: 3,
+        status: { kind: "rejected", alert: null, rejection: { code: "tripAlreadyActive" } },
+      },
+    });
+    expect(app.network.listBodies("registerTrip")).toHaveLength(1);
+  });
+
+  it("lets the new trip register once the skipper ends it", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+    await app.startTrip();
+
+    await app.runAction("endRemoteTrip");
+
+    expect(app.server.trips.get(remoteTripId).status).toBe("ended");
+    expect(app.getStatus().kind).toBe("monitored");
+  });
+
+  it("lets the new trip register once it is ended elsewhere", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+    await app.startTrip();
+    app.server.endTrip({ tripId: remoteTripId, endedAt: app.now, finalReport: null });
+
+    await app.tracker.syncNow();
+
+    expect(app.getStatus().kind).toBe("monitored");
+  });
+
+  it("replaces the rejected trip when resumed, and the rejected trip's track is saved", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+    const rejectedTripId = await app.startTrip();
+
+    await app.runAction("resumeRemoteTrip");
+
+    expect(app.getState()).toMatchObject({
+      activeTrip: { trip: { id: remoteTripId } },
+      endedTrips: [],
+    });
+    expect(app.server.listReportTimes(rejectedTripId)).toEqual([START_AT]);
+  });
+});
+
+describe("a refusal", () => {
+  it("undoes an edit and shows the alert that stands", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    app.network.refuseOnce("updatePlan", "alertLimitReached");
+
+    await app.runAction("editTrip", { etaAt: START_AT + 2 * HOUR_MS });
+
+    expect(app.getState().activeTrip).toMatchObject({
+      trip: { etaAt: START_AT + HOUR_MS },
+      status: { kind: "rejected", alert: { etaAt: START_AT + HOUR_MS } },
+    });
+  });
+
+  it("of a repeated registration does not hold up End", async () => {
+    const app = await startTracker();
+    app.network.failOnce("registerTrip", FAULTS.loseResponse);
+    const tripId = await app.startTrip();
+    app.network.refuseOnce("registerTrip", "invalidRequest");
+
+    await app.runAction("endTrip");
+
+    expect(app.server.trips.get(tripId).status).toBe("ended");
+  });
+
+  it("of an earlier trip does not hold up the next one", async () => {
+    const app = await startTracker({ state: { isConnected: false } });
+    await app.startTrip();
+    await app.runAction("endTrip");
+    await app.startTrip();
+    app.network.refuseOnce("registerTrip", "vesselNotFound");
+
+    await app.setPhoneState({ isConnected: true });
+
+    expect(app.getState()).toMatchObject({
+      activeTrip: { status: { kind: "monitored" } },
+      endedTrips: [{ status: { rejection: { code: "vesselNotFound" } }, pendingReportCount: 1 }],
+    });
+  });
+
+  it("of reports keeps them until the skipper resolves it", async () => {
+    const app = await startTracker();
+    const tripId = await app.startTrip();
+    app.network.refuseOnce("postReports", "forbidden");
+    await app.runLocationTask(10 * MINUTE_MS, MINUTE_MS);
+    const countWhileRejected = app.server.listReportTimes(tripId).length;
+
+    await app.runAction("resolveRejection", tripId);
+
+    expect([countWhileRejected, app.server.listReportTimes(tripId).length]).toEqual([1, 3]);
+  });
+
+  it("with tripDeleted removes the trip from the phone", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    app.network.refuseOnce("postReports", "tripDeleted");
+
+    await app.runLocationTask(5 * MINUTE_MS, MINUTE_MS);
+
+    expect(app.getState()).toMatchObject({ activeTrip: null, endedTrips: [] });
+  });
+
+  it("with tripNotFound withdraws the promise of an alert", async () => {
+    const app = await startTracker();
+    app.server.trips.delete(await app.startTrip());
+
+    await app.tracker.syncNow();
+
+    expect(app.getStatus()).toMatchObject({ kind: "rejected", alert: null });
+  });
+});
+
+it("does not discard a trip whose End is only waiting for a signal", async () => {
+  const app = await startTracker();
+  const tripId = await app.startTrip();
+  await app.setPhoneState({ isConnected: false });
+  await app.runAction("endTrip");
+
+  await app.runAction("discardTrip", tripId);
+
+  expect(app.getState().endedTrips).toHaveLength(1);
+});
+
+describe("authentication", () => {
+  it("sends the reports after one token refresh", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    app.network.refuseOnce("postReports", "unauthenticated");
+
+    await app.runLocationTask(5 * MINUTE_MS, MINUTE_MS);
+
+    expect(app.getState().activeTrip).toMatchObject({
+      pendingReportCount: 0,
+      status: { kind: "monitored" },
+    });
+  });
+
+  it("keeps recording when the session has expired", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+
+    app.auth.setUser(null);
+    await app.runLocationTask(10 * MINUTE_MS, MINUTE_MS);
+
+    expect(app.getState().activeTrip).toMatchObject({
+      pendingReportCount: 2,
+      status: { kind: "rejected", rejection: { code: "unauthenticated" } },
+    });
+  });
+
+  it("sends an edit that a 401 refused once the skipper signs in again", async () => {
+    const app = await startTracker();
+    const tripId = await app.startTrip();
+    app.auth.setUser(null);
+    await app.runAction("editTrip", { personsOnBoard: 5 });
+
+    app.auth.setUser(USER);
+    await flushPromises();
+
+    expect(app.server.trips.get(tripId).personsOnBoard).toBe(5);
+  });
+
+  it("neither shows nor sends one account's trip after another signs in", async () => {
+    const app = await startTracker({ state: { isConnected: false } });
+    await app.startTrip();
+
+    app.auth.setUser({ id: "lee", email: "lee@example.com" });
+    await app.setPhoneState({ isConnected: true });
+    await app.advanceTime(30 * SECOND_MS);
+
+    expect(app.getState()).toMatchObject({ loadStatus: "loaded", activeTrip: null });
+    expect(app.server.trips.size).toBe(0);
+  });
+
+  it("writes nothing after sign-out, even with a request in flight", async () => {
+    const app = await startTracker();
+    const releaseRequest = app.network.holdOnce("getActiveTrip");
+    void app.tracker.syncNow();
+    await flushPromises();
+
+    releaseRequest();
+    await app.session.signOut();
+    await app.advanceTime(HOUR_MS);
+
+    expect([...app.values.keys()]).toEqual([]);
+  });
+});
