@@ -64,6 +64,6 @@ export function buildNewEtaText(
   const dueTime = formatZonedTime(etaAt, timeZone, now);
   return buildFirstSegment(
     names,
-    `has checked in and is now due ${dueTime}. ${COASTGUARD_REMINDER}`,
+    `has changed the plan and is now due ${dueTime}. ${COASTGUARD_REMINDER}`,
   );
 }
