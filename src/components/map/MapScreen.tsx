@@ -37,6 +37,8 @@ export function MapScreen({ map, layers, controls, footer, snapPoints, children 
   const height = useWindowDimensions().height - (tabBarHeight ?? 0);
   const { animatedPosition, settledPosition } = useSheetPosition(height / 3);
   const [footerHeight, setFooterHeight] = useState(0);
+  const safeBottom = tabBarHeight === undefined ? safeArea.bottom : 0;
+  const bottomInset = safeBottom + (footer ? footerHeight : 0);
   const controlsBottom = safeArea.top + spacing.sm + sizes.touchTarget + spacing.sm;
   const coveredHeight = Math.max(
     0,
@@ -58,16 +60,21 @@ export function MapScreen({ map, layers, controls, footer, snapPoints, children 
         snapPoints={snapPoints ?? COLLAPSED_SNAP_POINTS}
         enableDynamicSizing={!snapPoints}
         topInset={controlsBottom}
-        bottomInset={footerHeight}
+        bottomInset={bottomInset}
+        maxDynamicContentSize={height - bottomInset - controlsBottom - MIN_VISIBLE_MAP_HEIGHT}
         animatedPosition={animatedPosition}
       >
         {children}
       </Sheet>
-      <View
-        style={[styles.footer, { paddingBottom: tabBarHeight === undefined ? safeArea.bottom : 0 }]}
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-      >
-        {footer && <View style={styles.footerContent}>{footer}</View>}
+      <View style={[styles.footer, { paddingBottom: safeBottom }]}>
+        {footer && (
+          <View
+            style={styles.footerContent}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   );
