@@ -4,7 +4,7 @@ import type { ServerClock } from "./serverClock";
 import type { AuthService } from "../api/auth/authService";
 import type { ApiClient } from "../api/client";
 
-type Services = { auth: AuthService; api: ApiClient; clock: ServerClock };
+type Services = { auth: AuthService; api: ApiClient; clock: ServerClock; functionsUrl: string };
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { SiteHeader } from "./components/account/SiteHeader";
 import { QueryProvider } from "./components/common/QueryProvider";
 import { AccountPage } from "./pages/AccountPage";
 import { AuthPage } from "./pages/AuthPage";
@@ -14,6 +15,7 @@ export function Website() {
 
   return (
     <QueryProvider key={user?.id}>
+      {user && <SiteHeader />}
       {user ? <AccountPage email={user.email} /> : <AuthPage isLoading={user === undefined} />}
     </QueryProvider>
   );

@@ -15,16 +15,17 @@ import { createApiClient } from "../api/client";
 
 export function startWebsite(auth: AuthService): void {
   const clock = createServerClock();
+  // The document's base is the `website` function, a sibling of the API's functions.
+  const functionsUrl = new URL("..", document.baseURI).href;
   const api = createApiClient({
-    // The document's base is the `website` function, a sibling of the API's functions.
-    functionsUrl: new URL("..", document.baseURI).href,
+    functionsUrl,
     httpAdapter: "fetch",
     getIdToken: auth.getIdToken,
     startClockSample: () => clock.setServerTime,
   });
 
   createRoot(getElement("root")).render(
-    <ServicesContext value={{ auth, api, clock }}>
+    <ServicesContext value={{ auth, api, clock, functionsUrl }}>
       <Website />
     </ServicesContext>,
   );

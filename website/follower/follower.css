@@ -23,6 +23,11 @@
   padding: 12px 20px;
 }
 
+/* Without a connection, the position is no longer known to be recent. */
+#connection:not(:empty) ~ #content .success-text {
+  color: inherit;
+}
+
 .trip-header {
   grid-area: header;
   padding: 24px 20px 16px;
@@ -68,6 +73,10 @@
   letter-spacing: -0.02em;
   line-height: 1.15;
   overflow-wrap: normal;
+}
+
+.position-summary {
+  font-size: 0.8125rem;
 }
 
 .script p {

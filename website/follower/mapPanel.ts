@@ -5,7 +5,7 @@ import type { LatLng } from "../../domain/geo/latLng";
 import { darkColors, lightColors } from "../../src/theme/colors";
 import { getElement } from "../getElement";
 
-const FIT_PADDING_PX = 40;
+const FIT_PADDING_RATIO = 0.2;
 const NO_POSITION_TEXT = "The map appears with the first position.";
 const FAILURE_TEXT = "The map can’t be shown. Everything you need is written on this page.";
 
@@ -39,7 +39,8 @@ export function mountMapPanel(createMap: CreateMap): (state: TripState) => void 
     container.hidden = hasFailed || !scene;
     message.hidden = !container.hidden;
     if (hasFailed || !scene) return;
-    if (!hasUserMovedMap) map?.fitBounds(scene.bounds, FIT_PADDING_PX);
+    const paddingPx = FIT_PADDING_RATIO * Math.min(container.clientWidth, container.clientHeight);
+    if (!hasUserMovedMap) map?.fitBounds(scene.bounds, paddingPx);
     map?.drawScene(scene);
   }
 

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { getHealth } from "../../api/alerts/getHealth";
 import { endTrip } from "../../api/trips/endTrip";
 import { getActiveTrip } from "../../api/trips/getActiveTrip";
 import { updatePlan } from "../../api/trips/updatePlan";
@@ -18,6 +19,16 @@ export function useActiveTripQuery() {
     queryFn: () => getActiveTrip(api),
     refetchInterval: REFETCH_PERIOD_MS,
   });
+}
+
+export function useAreAlertsDelayed(): boolean {
+  const { functionsUrl } = useServices();
+  const { data: health } = useQuery({
+    queryKey: ["health"],
+    queryFn: () => getHealth(functionsUrl, "fetch"),
+    refetchInterval: REFETCH_PERIOD_MS,
+  });
+  return health === "delayed";
 }
 
 function useTripMutation<Input>(mutationFn: (input: Input) => Promise<TripResponse>) {

@@ -78,6 +78,11 @@
   gap: 12px 24px;
 }
 
+.section > .button {
+  width: 100%;
+  min-height: 48px;
+}
+
 .section > .notice,
 .section > .empty-state {
   margin-bottom: 12px;
@@ -96,15 +101,6 @@
   display: flex;
   margin-right: -12px;
   margin-left: auto;
-}
-
-.section .row {
-  flex-wrap: wrap;
-  row-gap: 0;
-}
-
-.section .row-text {
-  min-width: 130px;
 }
 
 .row-subtitle::first-letter {
@@ -155,6 +151,12 @@
 @keyframes pulse {
   to {
     opacity: 0.4;
+  }
+}
+
+@media (max-width: 359px) {
+  .section .icon-circle {
+    display: none;
   }
 }
 

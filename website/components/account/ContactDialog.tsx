@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
-import { DeleteButton } from "./DeleteButton";
 import { EditorDialog } from "./EditorDialog";
 import { deleteContact } from "../../../api/contacts/deleteContact";
 import { saveContact } from "../../../api/contacts/saveContact";
@@ -30,16 +29,7 @@ export function ContactDialog({ account, contact, country, onClose }: Props) {
       form={form}
       endpoint={saveContact}
       onClose={onClose}
-      deleteButton={
-        contact && (
-          <DeleteButton
-            label="Delete contact"
-            record={contact}
-            endpoint={deleteContact}
-            onDeleted={onClose}
-          />
-        )
-      }
+      deletion={contact && { label: "Delete contact", record: contact, endpoint: deleteContact }}
     >
       <TextField name="name" label="Name" autoComplete="off" autoCapitalize="words" />
       <TextField

@@ -2,12 +2,13 @@ import { type AccountEndpoint, useAccountMutation } from "../../hooks/useAccount
 import { Button } from "../common/Button";
 import { ErrorNotice } from "../common/ErrorNotice";
 
-type Props = {
+export type Deletion = {
   label: string;
   record: { id: string; name: string };
   endpoint: AccountEndpoint<string>;
-  onDeleted(): void;
 };
+
+type Props = Deletion & { onDeleted(): void };
 
 export function DeleteButton({ label, record, endpoint, onDeleted }: Props) {
   const deletion = useAccountMutation(endpoint);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
+import { DeleteButton, type Deletion } from "./DeleteButton";
 import { type AccountEndpoint, useAccountMutation } from "../../hooks/useAccount";
 import { Button } from "../common/Button";
 import { Dialog } from "../common/Dialog";
@@ -12,7 +13,7 @@ type Props<Values extends FieldValues, Request> = {
   form: UseFormReturn<Values, unknown, Request>;
   endpoint: AccountEndpoint<Request>;
   onClose(): void;
-  deleteButton?: ReactNode;
+  deletion?: Deletion;
   children: ReactNode;
 };
 
@@ -22,7 +23,7 @@ export function EditorDialog<Values extends FieldValues, Request>({
   form,
   endpoint,
   onClose,
-  deleteButton,
+  deletion,
   children,
 }: Props<Values, Request>) {
   const { isDirty } = useFormState({ control: form.control });
@@ -38,7 +39,7 @@ export function EditorDialog<Values extends FieldValues, Request>({
         {children}
         <ErrorNotice title="Couldn’t save" error={save.error} />
         <Button label="Save" isLoading={save.isPending} />
-        {deleteButton}
+        {deletion && <DeleteButton {...deletion} onDeleted={onClose} />}
       </Form>
     </Dialog>
   );

@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
-import { DeleteButton } from "./DeleteButton";
 import { EditorDialog } from "./EditorDialog";
 import { deleteVessel } from "../../../api/vessels/deleteVessel";
 import { saveVessel } from "../../../api/vessels/saveVessel";
@@ -29,16 +28,7 @@ export function VesselDialog({ vessel, country, onClose }: Props) {
       form={form}
       endpoint={saveVessel}
       onClose={onClose}
-      deleteButton={
-        vessel && (
-          <DeleteButton
-            label="Delete vessel"
-            record={vessel}
-            endpoint={deleteVessel}
-            onDeleted={onClose}
-          />
-        )
-      }
+      deletion={vessel && { label: "Delete vessel", record: vessel, endpoint: deleteVessel }}
     >
       <TextField name="name" label="Name" autoComplete="off" autoCapitalize="words" />
       <ChipField name="type" label="Type" labelsByValue={VESSEL_TYPE_LABELS} />

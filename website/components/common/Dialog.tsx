@@ -28,8 +28,13 @@ export function Dialog({ title, closeConfirmation, onClose, children }: Props) {
   }
 
   return (
-    // A browser closes the dialog on a second Escape even if `cancel` was prevented.
-    <dialog ref={dialogRef} aria-label={title} onCancel={handleCloseRequest} onClose={onClose}>
+    <dialog
+      ref={dialogRef}
+      aria-label={title}
+      onCancel={handleCloseRequest}
+      // A browser closes the dialog on a repeated Escape even if `cancel` was prevented.
+      onClose={() => dialogRef.current?.showModal()}
+    >
       <div className="title-bar">
         <h2>{title}</h2>
         <IconButton icon={close} label="Close" onClick={handleCloseRequest} />

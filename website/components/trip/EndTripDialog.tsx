@@ -22,7 +22,7 @@ export function EndTripDialog({ trip, endTrip, onClose }: Props) {
           isLoading={endTrip.isPending}
           onClick={() => endTrip.mutate(trip.id)}
         />
-        <Button variant="plain" label="Keep it going" onClick={onClose} />
+        <Button variant="plain" label="Keep going" onClick={onClose} />
       </div>
     </Dialog>
   );

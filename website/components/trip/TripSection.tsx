@@ -12,7 +12,9 @@ import { Skeleton } from "../common/Skeleton";
 
 type OpenDialog = { kind: "extend" | "end"; tripId: string };
 
-export function TripSection() {
+type Props = { hasEmptyState: boolean };
+
+export function TripSection({ hasEmptyState }: Props) {
   const { data: trip, error, isPending, refetch } = useActiveTripQuery();
   // Owned here because its result is shown after the trip and its dialog have gone.
   const endTrip = useEndTrip();
@@ -20,6 +22,7 @@ export function TripSection() {
   const dialogKind = dialog?.tripId === trip?.id ? dialog?.kind : undefined;
 
   if (isPending) return <Skeleton label="Checking for a trip" />;
+  if (trip === null && !hasEmptyState && !endTrip.isSuccess) return null;
 
   return (
     <section className="card stack" aria-label="Active trip">

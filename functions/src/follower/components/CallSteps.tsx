@@ -15,12 +15,14 @@ export function CallSteps({ trip, details: { skipper, emergencyCalls } }: Props)
   return (
     <section className="stack" aria-label="What to do">
       {trip.latestFix && (
-        <p className="secondary muted">
+        <p className="position-summary muted centred">
           Last position <LiveText name="positionTime" />,{" "}
           <strong className={trip.isStale ? "danger-text" : undefined}>
             <LiveText name="positionAge" />
           </strong>{" "}
-          · battery <LiveText name="battery" />
+          <span className="no-wrap">
+            · battery <LiveText name="battery" />
+          </span>
         </p>
       )}
       <CallLink

@@ -2,6 +2,7 @@ import { alertCircle } from "ionicons/icons";
 
 import { Brand } from "./Brand";
 import { Icon } from "./Icon";
+import { Illustration } from "./Illustration";
 import { Notice } from "./Notice";
 import type { PageMessage } from "../pageMessages";
 
@@ -11,10 +12,7 @@ export function MessageContent({ message }: Props) {
   return (
     <main className="message-page">
       <Brand />
-      <div className="illustration">
-        {/* React preloads an eager image ahead of the `base` element that its path depends on. */}
-        <img src={`../website/illustrations/${message.illustration}.svg`} alt="" loading="lazy" />
-      </div>
+      <Illustration name={message.illustration} />
       <h1 tabIndex={-1}>{message.title}</h1>
       <p className="muted">{message.text}</p>
       {message.isOutcomeUnknown ? (
@@ -27,7 +25,9 @@ export function MessageContent({ message }: Props) {
           the emergency number and ask for the Coastguard.
         </Notice>
       ) : (
-        <p className="muted">If you called the Coastguard about it, please let them know.</p>
+        <p className="secondary muted">
+          If you called the Coastguard about it, please let them know.
+        </p>
       )}
     </main>
   );

@@ -22,7 +22,7 @@ export function PlanDetails({ trip, details }: Props) {
     Activity: ACTIVITY_LABELS[details.activity],
     Departure: trip.formatTime(details.departureAt),
     "Skipper’s note": details.note,
-    "Checked before leaving": details.checkedItems.join("\n"),
+    "Checked before leaving": details.checkedItems.join("; "),
   };
 
   return (

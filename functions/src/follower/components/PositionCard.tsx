@@ -1,6 +1,7 @@
 import { alertCircle } from "ionicons/icons";
 
 import { Icon } from "./Icon";
+import { Illustration } from "./Illustration";
 import { LiveText } from "./LiveText";
 import { Notice } from "./Notice";
 import { isApproximate } from "../../../../domain/track/fix";
@@ -13,7 +14,8 @@ type Props = { trip: FollowedTrip };
 export function PositionCard({ trip: { latestFix, isStale, firstName, intervalSec } }: Props) {
   if (!latestFix) {
     return (
-      <section className="card">
+      <section className="card stack centred">
+        <Illustration name="location" />
         <h2>No position yet</h2>
         <p className="secondary muted">
           It appears here once {firstName}’s phone has found its position and has a signal.
@@ -55,7 +57,7 @@ export function PositionCard({ trip: { latestFix, isStale, firstName, intervalSe
           </dd>
         </div>
         <div>
-          <dt>Phone battery</dt>
+          <dt>Battery</dt>
           <dd>
             <LiveText name="battery" />
           </dd>

@@ -1,7 +1,11 @@
+import { informationCircle } from "ionicons/icons";
+
 import { Brand } from "./Brand";
 import { CallSteps } from "./CallSteps";
 import { CoastguardScript } from "./CoastguardScript";
 import { FlagAlphaNotice } from "./FlagAlphaNotice";
+import { Icon } from "./Icon";
+import { Notice } from "./Notice";
 import { PlanDetails } from "./PlanDetails";
 import { PlanNotice } from "./PlanNotice";
 import { PositionCard } from "./PositionCard";
@@ -12,7 +16,7 @@ import type { FollowedTrip } from "../followedTrip";
 type Props = { trip: FollowedTrip };
 
 export function TripContent({ trip }: Props) {
-  const { plan, contactDetails, firstName } = trip;
+  const { plan, contactDetails } = trip;
 
   return (
     <>
@@ -29,12 +33,20 @@ export function TripContent({ trip }: Props) {
         {trip.flagAlpha && <FlagAlphaNotice />}
         {contactDetails && <PlanDetails trip={trip} details={contactDetails} />}
         <PositionCard trip={trip} />
-        {plan && <RouteCard trip={trip} plan={plan} />}
+        {plan ? (
+          <RouteCard trip={trip} plan={plan} />
+        ) : (
+          <Notice
+            tone="primary"
+            icon={<Icon source={informationCircle} />}
+            title="No arrival time set"
+          >
+            Nobody is alerted if {trip.firstName} is late.
+          </Notice>
+        )}
         <footer>
           <Brand />
           <p className="secondary muted">
-            {!plan &&
-              `This trip has no arrival time, so nobody is alerted if ${firstName} is late. `}
             Shoreward is an aid only. Nobody there watches this trip, and it does not contact rescue
             services.
           </p>
