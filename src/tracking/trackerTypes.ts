@@ -93,7 +93,7 @@ export type Tracker = {
   endRemoteTrip(): Promise<void>;
   /** Sends a rejected request again where that can help, and otherwise clears the rejection. */
   resolveRejection(tripId: string): Promise<void>;
-  /** Removes an ended trip that the server has rejected, with its unsent reports. */
+  /** Removes an ended trip and its unsent reports. Does nothing while its End awaits a signal. */
   discardTrip(tripId: string): Promise<void>;
   /** Ignores the backoff, and reloads after a failed load. Never rejects. */
   syncNow(): Promise<void>;

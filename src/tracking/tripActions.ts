@@ -4,7 +4,7 @@ import { updateTrip } from "./state/localTrip";
 import type { LocalTrip, StoredState } from "./state/storedState";
 import {
   addTrip,
-  discardRejectedTrip,
+  discardTrip,
   endRemoteTrip,
   requireActiveTrip,
   resumeRemoteTrip,
@@ -70,7 +70,6 @@ export function createTripActions(context: AccountContext, recorder: Recorder, s
       commitChange((state) =>
         updateTrip(state, tripId, (trip) => ({ ...trip, rejections: [], lastResponseAt: null })),
       ),
-    discardTrip: (tripId: string) =>
-      tripStore.commitUpdate((state) => discardRejectedTrip(state, tripId)),
+    discardTrip: (tripId: string) => tripStore.commitUpdate((state) => discardTrip(state, tripId)),
   };
 }

@@ -12,7 +12,10 @@ export function createReminderScheduler(context: AccountContext) {
 
   async function issueReminder({ dueAt, ...notification }: Reminder): Promise<IssuedReminder> {
     const delayMs = dueAt === null ? 0 : Math.max(0, dueAt - clock.now());
-    await notifications.scheduleNotification({ ...notification, delayMs });
+    // One failure must not leave the others unrecorded, or they would never be cancelled.
+    await notifications
+      .scheduleNotification({ ...notification, delayMs })
+      .catch(crashReports.captureError);
     return { id: notification.id, dueAt, body: notification.body, isShown: delayMs === 0 };
   }
 

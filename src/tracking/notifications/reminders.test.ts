@@ -88,6 +88,21 @@ it("cancels the reminders once End is acknowledged", async () => {
   expect(listTitles(app)).toEqual([]);
 });
 
+it("cancels the other reminders after one could not be scheduled", async () => {
+  const app = await startTracker();
+  const { notifications } = app.phone.services;
+  const { scheduleNotification } = notifications;
+  notifications.scheduleNotification = (notification) =>
+    notification.id.endsWith("atAlert")
+      ? Promise.reject(new Error("Refused"))
+      : scheduleNotification(notification);
+  await app.startTrip();
+
+  await app.runAction("endTrip");
+
+  expect(listDueMinutes(app)).toEqual([]);
+});
+
 it("warns when End is still unsent after 2 minutes", async () => {
   const app = await startPlan();
   await app.setPhoneState({ isConnected: false });

@@ -1,4 +1,11 @@
-import { findActiveTrip, isEnded, removeTrips, updateTrip, updateTrips } from "./localTrip";
+import {
+  findActiveTrip,
+  isEndAcknowledged,
+  isEnded,
+  removeTrips,
+  updateTrip,
+  updateTrips,
+} from "./localTrip";
 import type { LocalTrip, StoredState } from "./storedState";
 import { addEnd, adoptTrip } from "./tripChanges";
 import { RefusalError } from "../../../api/errors";
@@ -39,10 +46,11 @@ export function endRemoteTrip(state: StoredState, now: number): StoredState {
   return { ...state, trips, remoteTrip: null };
 }
 
-/** Keeps a trip that has no rejection, because its End may still have to stop an alert. */
-export function discardRejectedTrip(state: StoredState, tripId: string): StoredState {
-  return removeTrips(
-    state,
-    (trip) => trip.base.id === tripId && isEnded(trip) && trip.rejections.length > 0,
-  );
+/** False while the trip's End only awaits a signal, because it may have to stop an alert. */
+function canDiscard(trip: LocalTrip): boolean {
+  return isEndAcknowledged(trip) || (isEnded(trip) && trip.rejections.length > 0);
+}
+
+export function discardTrip(state: StoredState, tripId: string): StoredState {
+  return removeTrips(state, (trip) => trip.base.id === tripId && canDiscard(trip));
 }

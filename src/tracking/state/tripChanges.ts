@@ -104,8 +104,11 @@ export function addFlagAlpha(trip: LocalTrip, flagAlpha: boolean, now: number): 
   );
 }
 
-/** The server accepts an ended trip that it refused while active, so its registration is retried. */
+/**
+ * Clears the rejections: none may hide that the End is pending, and the server accepts an ended
+ * trip that it refused while active.
+ */
 export function addEnd(trip: LocalTrip, now: number): LocalTrip {
   const pendingEndedAt = Math.max(now, trip.base.startedAt, trip.latestFix?.recordedAt ?? now);
-  return removeRejections({ ...trip, pendingEndedAt }, ({ request }) => request === "registration");
+  return { ...trip, pendingEndedAt, rejections: [] };
 }

@@ -88,6 +88,18 @@ describe("a refusal", () => {
     });
   });
 
+  it("of an edit does not hide that a later End is pending", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    app.network.refuseOnce("updatePlan", "etaTooFar");
+    await app.runAction("editTrip", { etaAt: START_AT + 1000 * HOUR_MS });
+    await app.setPhoneState({ isConnected: false });
+
+    await app.runAction("endTrip");
+
+    expect(app.getState().endedTrips[0].status.kind).toBe("endPending");
+  });
+
   it("of a repeated registration does not hold up End", async () => {
     const app = await startTracker();
     app.network.failOnce("registerTrip", FAULTS.loseResponse);
@@ -155,6 +167,19 @@ it("does not discard a trip whose End is only waiting for a signal", async () =>
   await app.runAction("discardTrip", tripId);
 
   expect(app.getState().endedTrips).toHaveLength(1);
+});
+
+it("discards the unsent reports of a trip whose End is acknowledged", async () => {
+  const app = await startTracker();
+  const tripId = await app.startTrip();
+  await app.advanceTime(MINUTE_MS);
+  app.network.failOnce("postReports", FAULTS.dropRequest);
+  await app.runAction("endTrip");
+  const countBeforeDiscard = app.getState().endedTrips.length;
+
+  await app.runAction("discardTrip", tripId);
+
+  expect([countBeforeDiscard, app.getState().endedTrips.length]).toEqual([1, 0]);
 });
 
 describe("authentication", () => {

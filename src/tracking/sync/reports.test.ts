@@ -68,6 +68,20 @@ it("aborts a slow upload to send End, and then sends the reports", async () => {
   expect(app.server.listReportTimes(tripId)).toEqual(expectedTimes);
 });
 
+it("sends a fix that is recorded while an upload is in flight", async () => {
+  const { app, tripId, expectedTimes } = await startWithBacklog(3);
+  const releaseRequest = app.network.holdOnce("postReports");
+  await app.setPhoneState({ isConnected: true });
+  await app.advanceTime(15 * SECOND_MS);
+
+  const locationTask = app.phone.deliverFixes();
+  await flushPromises();
+  releaseRequest();
+  await locationTask;
+
+  expect(app.server.listReportTimes(tripId)).toEqual([...expectedTimes, app.now]);
+});
+
 it("uploads at most once in 15 s when every second has a report", async () => {
   const app = await startTracker();
   await app.startTrip({ intervalSec: 0 });
