@@ -1,4 +1,5 @@
 import { useCallback, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
@@ -9,6 +10,7 @@ const DEBOUNCE_MS = 80;
  * `onChange` does not fire when its content changes height.
  */
 export function useSheetPosition(initialPosition: number) {
+  const { height: windowHeight } = useWindowDimensions();
   const animatedPosition = useSharedValue(initialPosition);
   const [settledPosition, setSettledPosition] = useState(initialPosition);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -21,7 +23,9 @@ export function useSheetPosition(initialPosition: number) {
   useAnimatedReaction(
     () => Math.round(animatedPosition.get()),
     (position, previousPosition) => {
-      if (position !== previousPosition) scheduleOnRN(handleMove, position);
+      // Until its first layout, the sheet is below the window.
+      if (position !== previousPosition && position < windowHeight)
+        scheduleOnRN(handleMove, position);
     },
   );
 
