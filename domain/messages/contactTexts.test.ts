@@ -28,7 +28,7 @@ it("gives the coordinates of an unnamed turning point", () => {
   const outAndBack = { ...trip, waypoint, destination: trip.start };
 
   expect(buildContactText("plan", outAndBack, context)).toContain(
-    "from Portsmouth via 50.66800, -0.95300 and back",
+    "from Portsmouth via (50.66800, -0.95300) and back",
   );
 });
 

@@ -17,7 +17,7 @@ type TextContext = { contacts: readonly Contact[]; functionsUrl: string; now: nu
 const STAND_DOWN_SENTENCE = "If you have called the Coastguard, please tell them.";
 
 function formatPoint(point: RoutePoint): string {
-  return point.name ?? formatDecimalDegrees(point);
+  return point.name ?? `(${formatDecimalDegrees(point)})`;
 }
 
 function describePlan(trip: SailPlanTrip, now: number): string {

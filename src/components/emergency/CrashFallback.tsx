@@ -23,7 +23,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   const hasUnsentTrip = useTrackerState((state) => state.endedTrips.length > 0);
   const plan = trip?.mode === "sailPlan" ? trip : null;
   const liveFix = useLiveFix();
-  const { confirmEnd, isEnding } = useEndTrip();
+  const confirmEnd = useEndTrip();
   const [hasEnded, setHasEnded] = useState(false);
 
   return (
@@ -49,7 +49,7 @@ export function CrashFallback({ resetErrorBoundary }: FallbackProps) {
             <Button
               variant="neutral"
               label="End trip"
-              isLoading={isEnding}
+
               onPress={() => confirmEnd(trip).then(setHasEnded)}
               style={styles.button}
             />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { PositionUnavailable } from "./PositionUnavailable";
 import { isFixCurrent } from "../../../domain/emergency/radioScript";
@@ -9,9 +9,12 @@ import { SECOND_MS } from "../../../domain/units";
 import { useNow } from "../../hooks/common/useNow";
 import type { LiveFix } from "../../hooks/emergency/useLiveFix";
 import { spacing } from "../../theme/metrics";
+import { typography } from "../../theme/typography";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Skeleton } from "../common/Skeleton";
+
+const LONGITUDE_WIDTH_EM = 8;
 
 function describeFix(fix: Fix, now: number): string {
   const label = isApproximate(fix) ? "Approximate position" : "Your position";
@@ -26,6 +29,9 @@ function describeFix(fix: Fix, now: number): string {
 
 export function PositionCard({ fix, isLocating }: LiveFix) {
   const now = useNow(SECOND_MS);
+  // As large as fits the card whatever the text size setting, so that no digit wraps or is cut off.
+  const contentWidth = useWindowDimensions().width - 2 * (spacing.screen + spacing.lg);
+  const fontSize = Math.min(typography.readout.fontSize, contentWidth / LONGITUDE_WIDTH_EM);
 
   if (!fix && !isLocating) return <PositionUnavailable />;
   if (!fix) {
@@ -52,9 +58,8 @@ export function PositionCard({ fix, isLocating }: LiveFix) {
         selectable
         aria-label={formatSpokenPosition(fix)}
         variant="readout"
-        numberOfLines={2}
-        adjustsFontSizeToFit
-        style={styles.position}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.15 }}
       >
         {formatDegreesMinutes(fix).replace(" ", "\n")}
       </AppText>
@@ -65,6 +70,4 @@ export function PositionCard({ fix, isLocating }: LiveFix) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
   skeleton: { gap: spacing.sm, paddingVertical: spacing.xs },
-  // The largest size at which a longitude fits a phone that is 320 wide.
-  position: { fontSize: 35, lineHeight: 42 },
 });

@@ -23,8 +23,7 @@ const CALL_OPTIONS = [
 const CALL_GUIDANCE = {
   mayday: {
     tone: "danger",
-    message:
-      "For grave danger to life or the boat. If your radio has a red distress button, hold it down first.",
+    message: "Life or boat in danger. Hold the radio’s red distress button first.",
   },
   panPan: {
     tone: "warning",
@@ -65,7 +64,7 @@ export function RadioScript(details: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
+  card: { gap: spacing.sm },
   words: { fontWeight: "400" },
   placeholder: { fontStyle: "italic" },
 });

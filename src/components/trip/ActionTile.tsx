@@ -6,7 +6,7 @@ import { createThemedStyles } from "../../theme/useTheme";
 import { AppText } from "../common/AppText";
 import { Touchable } from "../common/Touchable";
 
-type Props = Pick<PressableProps, "role" | "aria-label" | "aria-checked" | "disabled"> & {
+type Props = Pick<PressableProps, "role" | "aria-label" | "aria-checked"> & {
   label: string;
   icon: ReactNode;
   onPress(): void;
@@ -32,9 +32,9 @@ export function ActionTile({ label, icon, onPress, ...pressableProps }: Props) {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: "20%",
+    minWidth: "21.5%",
     minHeight: 62,
-    padding: spacing.xs,
+    padding: 2,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,

@@ -21,7 +21,10 @@ export function HomeTripCards() {
         />
       )}
       {activeTrip && <ActiveTripCard trackedTrip={activeTrip} />}
-      {remoteTrip && <RemoteTripNotice trip={remoteTrip} />}
+      {/* A rejected trip's own notice offers to resume or end the trip that blocks it. */}
+      {remoteTrip && activeTrip?.status.kind !== "rejected" && (
+        <RemoteTripNotice trip={remoteTrip} />
+      )}
       {endedTrips.map((trackedTrip) => (
         <MonitoringNotice key={trackedTrip.trip.id} trackedTrip={trackedTrip} />
       ))}

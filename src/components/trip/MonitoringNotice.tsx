@@ -9,7 +9,7 @@ import { Notice } from "../common/Notice";
 
 type Props = { trackedTrip: TrackedTrip };
 
-const PENDING_CHANGE_KINDS = ["registrationPending", "changePending"];
+const UNSENT_KINDS = ["registrationPending", "changePending", "endPending"];
 
 /** Says whether anyone will be alerted for the trip, and offers what the skipper can do about it. */
 export function MonitoringNotice({ trackedTrip }: Props) {
@@ -22,14 +22,11 @@ export function MonitoringNotice({ trackedTrip }: Props) {
   const textActions = contactText
     ? [{ label: "Text your contacts", onPress: () => openComposer(contactText) }]
     : [];
-  // With reports pending, Active Trip has its own "Send now".
-  const canSend =
-    status.kind === "endPending" ||
-    (PENDING_CHANGE_KINDS.includes(status.kind) && trackedTrip.pendingReportCount === 0);
-  const sendActions = canSend ? [{ label: "Send now", onPress: tracker.syncNow }] : [];
+  const isUnsent = UNSENT_KINDS.includes(status.kind) || contactText === "unsentEta";
+  const retryActions = isUnsent ? [{ label: "Try again", onPress: tracker.syncNow }] : [];
 
   return (
-    <Notice {...description} actions={[...rejectionActions, ...textActions, ...sendActions]}>
+    <Notice {...description} actions={[...rejectionActions, ...textActions, ...retryActions]}>
       {status.kind === "overdue" && status.deliveries && (
         <AlertDeliveryList deliveries={status.deliveries} />
       )}

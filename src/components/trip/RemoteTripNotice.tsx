@@ -1,3 +1,4 @@
+import { describeScheduledAlert } from "./describeMonitoringStatus";
 import { formatTime } from "../../../domain/format/localTime";
 import { calculateAlertAt } from "../../../domain/trip/eta";
 import { formatRouteTitle } from "../../../domain/trip/sailPlan";
@@ -5,7 +6,6 @@ import type { Trip } from "../../../domain/trip/trip";
 import { useNow } from "../../hooks/common/useNow";
 import { useRemoteTripActions } from "../../hooks/trip/useRemoteTripActions";
 import { Notice } from "../common/Notice";
-import { describeScheduledAlert } from "./describeMonitoringStatus";
 
 type Props = { trip: Trip };
 

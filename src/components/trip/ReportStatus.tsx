@@ -28,58 +28,53 @@ export function ReportStatus({ trackedTrip }: Props) {
   const isSyncing = useTrackerState((state) => state.isSyncing);
   const isBackingOff = useTrackerState((state) => state.nextAttemptAt !== null);
   const isReporting = !isBackingOff && lastReportAt !== null;
+  const hasPendingReports = pendingReportCount > 0;
 
   return (
-    <View style={styles.status}>
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Icon name="locate-outline" size={16} color="textMuted" />
-          <AppText selectable variant="secondaryStrong" isNumeric style={styles.text}>
-            {describePosition(trip.latestFix)}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <Icon
-            name={isReporting ? "cloud-done-outline" : "cloud-offline-outline"}
-            size={16}
-            color="textMuted"
-          />
-          <AppText variant="secondary" color="textMuted" style={styles.text}>
-            {lastReportAt === null
-              ? "No report sent yet"
-              : `Last report ${formatAge(now - lastReportAt)}`}
-          </AppText>
-        </View>
+    <View>
+      <View style={styles.line}>
+        <Icon name="locate-outline" size={16} color="textMuted" />
+        <AppText selectable variant="secondaryStrong" isNumeric style={styles.text}>
+          {describePosition(trip.latestFix)}
+        </AppText>
+        {hasPendingReports && (
+          <Touchable aria-busy={isSyncing} onPress={() => tracker.syncNow()} style={styles.send}>
+            <AppText variant="secondaryStrong" color="primary">
+              {isSyncing ? "Sending…" : "Send now"}
+            </AppText>
+          </Touchable>
+        )}
       </View>
-      {pendingReportCount > 0 && (
-        <Touchable aria-busy={isSyncing} onPress={() => tracker.syncNow()} style={styles.pending}>
-          <AppText variant="caption" color="textMuted">
-            {formatCount(pendingReportCount, "report")} pending
-          </AppText>
-          <AppText variant="secondaryStrong" color="primary">
-            {isSyncing ? "Sending…" : "Send now"}
-          </AppText>
-        </Touchable>
-      )}
+      <View accessible style={[styles.line, styles.passive]}>
+        <Icon
+          name={isReporting ? "cloud-done-outline" : "cloud-offline-outline"}
+          size={16}
+          color="textMuted"
+        />
+        <AppText variant="secondary" color="textMuted" style={styles.text}>
+          {lastReportAt === null
+            ? "No report sent yet"
+            : `Last report ${formatAge(now - lastReportAt)}`}
+          {hasPendingReports && " · "}
+          {hasPendingReports && (
+            <AppText variant="secondary">
+              {formatCount(pendingReportCount, "report")} pending
+            </AppText>
+          )}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: {
-    minHeight: sizes.touchTarget,
-    marginVertical: -spacing.xs,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-  },
-  lines: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   text: { flex: 1 },
-  pending: {
+  // The touch target overlaps the next line, so the sheet keeps its height as reports come and go.
+  send: {
     minHeight: sizes.touchTarget,
-    maxWidth: "45%",
-    alignItems: "flex-end",
+    marginVertical: -spacing.lg,
     justifyContent: "center",
   },
+  passive: { pointerEvents: "none" },
 });

@@ -21,7 +21,7 @@ export function TripButtons({ trackedTrip, onEnded }: Props) {
   const { trip, status, hasArrived } = trackedTrip;
   const navigation = useNavigation();
   const now = useNow();
-  const { confirmEnd, isEnding } = useEndTrip();
+  const confirmEnd = useEndTrip();
   const isEtaNear =
     trip.mode === "sailPlan" && getEffectiveEta(trip, status) - now <= EXTENSION_OFFER_LEAD_MS;
   useAnnouncement(hasArrived ? ARRIVAL_PROMPT : undefined);
@@ -49,7 +49,7 @@ export function TripButtons({ trackedTrip, onEnded }: Props) {
         <Button
           variant={hasArrived ? "primary" : "neutral"}
           label="End trip"
-          isLoading={isEnding}
+
           onPress={handleEnd}
           style={styles.button}
         />

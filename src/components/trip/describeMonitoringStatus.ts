@@ -74,7 +74,7 @@ function describeRejection(
   { trip, isEndAcknowledged }: TrackedTrip,
   now: number,
 ): StatusDescription {
-  const tone = "warning";
+  const tone = alert && now > alert.alertAt ? "danger" : "warning";
   const title = REJECTION_TITLES[rejection.request];
   const cause = describeErrorCode(rejection.code);
   if (isEndAcknowledged) return { tone, title, message: cause };

@@ -38,7 +38,7 @@ it.each([
 it.each([
   ["Location is switched off", { isEnabled: false }],
   ["Location isn’t allowed", { permission: "denied", isPrecise: false }],
-  ["Your position is only approximate", { isPrecise: false }],
+  ["Position is only approximate", { isPrecise: false }],
   ["Tracking only while the app is open", { permission: "whileInUse" }],
 ])("links to Settings: %s", (title, change) => {
   expect(listWarnings({ locationAccess: { ...access, ...change } })).toMatchObject([

@@ -81,15 +81,15 @@ function checkPrecision({ locationAccess, trip }: DeviceState): DeviceWarning | 
   if (!isGranted) return null;
   if (!locationAccess.isPrecise) {
     return {
-      icon: "radio-button-off",
-      title: "Your position is only approximate",
+      icon: "scan",
+      title: "Position is only approximate",
       message: "It can be miles out. Turn on Precise Location for Shoreward.",
       remedy: "openSettings",
     };
   }
   if (!trip.latestFix || !isApproximate(trip.latestFix)) return null;
   return {
-    icon: "radio-button-off",
+    icon: "scan",
     title: "Weak GPS signal",
     message: "Your position is only approximate. Give your phone a clear view of the sky.",
   };

@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { useGuardedAction } from "./useGuardedAction";
 import type { Trip } from "../../../domain/trip/trip";
 import { useServices } from "../../store/ServicesContext";
@@ -11,11 +9,10 @@ function describeEndEffect(trip: Trip): string {
     : "End it only if everyone is safe. Tracking stops, and your overdue alert is cancelled once the end is sent.";
 }
 
-/** `confirmEnd` resolves to true once the end is saved. `isRemote` ends the server's other trip. */
+/** Returns a function that asks first and resolves to true once the end is saved. */
 export function useEndTrip({ isRemote = false } = {}) {
   const { dialogs, tracker } = useServices();
   const runAction = useGuardedAction();
-  const [isEnding, setIsEnding] = useState(false);
 
   async function confirmEnd(trip: Trip): Promise<boolean> {
     const isConfirmed = await dialogs.askConfirmation({
@@ -27,14 +24,8 @@ export function useEndTrip({ isRemote = false } = {}) {
     });
     if (!isConfirmed) return false;
 
-    setIsEnding(true);
-    const hasEnded = await runAction(
-      "The trip has not ended",
-      isRemote ? tracker.endRemoteTrip : tracker.endTrip,
-    );
-    setIsEnding(false);
-    return hasEnded;
+    return runAction("The trip has not ended", isRemote ? tracker.endRemoteTrip : tracker.endTrip);
   }
 
-  return { confirmEnd, isEnding };
+  return confirmEnd;
 }

@@ -19,7 +19,7 @@ export function useRejectionActions({ trip, status }: TrackedTrip) {
   async function handleDiscard() {
     const isConfirmed = await dialogs.askConfirmation({
       title: "Remove this trip from your phone?",
-      message: "Its unsent positions will be deleted for good.",
+      message: "Anything unsent is deleted for good. This does not cancel an overdue alert.",
       confirmLabel: "Remove",
       isDestructive: true,
     });
@@ -33,10 +33,10 @@ export function useRejectionActions({ trip, status }: TrackedTrip) {
   if (code === "tripAlreadyActive" && remoteTripActions.length > 0) return remoteTripActions;
   if (request === "edit" || request === "flagAlpha")
     return [{ label: "Dismiss", onPress: handleResolve }];
-  if (code === "tripDeleted" && trip.endedAt !== null)
-    return [{ label: "Remove from phone", onPress: handleDiscard }];
 
   const retryAction = { label: "Try again", onPress: handleResolve };
+  if (trip.endedAt !== null)
+    return [retryAction, { label: "Remove from phone", onPress: handleDiscard }];
   if (code === "registrationIncomplete")
     return [
       { label: "Check contacts", onPress: () => navigation.navigate("Contacts") },

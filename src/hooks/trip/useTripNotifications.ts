@@ -13,7 +13,7 @@ export function useTripNotifications(): void {
   const navigation = useNavigation();
   const hasActiveTrip = useTrackerState((state) => state.activeTrip !== null);
   const { extendEta } = usePlanEdits();
-  const { confirmEnd } = useEndTrip();
+  const confirmEnd = useEndTrip();
 
   const handleResponse = useEffectEvent(async ({ action, tripId }: NotificationResponse) => {
     const trip = tracker.store.getState().activeTrip?.trip;
