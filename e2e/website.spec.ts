@@ -145,3 +145,11 @@ test("edits the profile by keyboard and returns the focus", async ({ page }) => 
   await expect(page.getByRole("heading", { name: "Hello, Zoë" })).toBeVisible();
   await expect(editButton).toBeFocused();
 });
+
+test("refuses framing and scripts without the nonce", async ({ request }) => {
+  const response = await request.get(WEBSITE_URL);
+
+  expect(response.headers()["content-security-policy"]).toMatch(
+    /frame-ancestors 'none'; script-src 'nonce-[^']+';/,
+  );
+});

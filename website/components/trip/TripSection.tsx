@@ -33,8 +33,8 @@ export function TripSection({ hasEmptyState }: Props) {
       />
       {!trip && endTrip.isSuccess && (
         <Notice tone="success" title="Trip ended">
-          Shoreward has it, and won’t report you overdue. Anyone who already had an overdue text
-          gets another to say that you ended the trip.
+          Shoreward won’t report you overdue. Anyone who already had an overdue text gets another to
+          say that you ended the trip.
         </Notice>
       )}
       {!trip && !error && (
