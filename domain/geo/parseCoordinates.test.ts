@@ -68,6 +68,10 @@ describe("parseCoordinates", () => {
     expect(parseCoordinates("50 45, -0 30")).toEqual({ lat: 50.75, lon: -0.5 });
   });
 
+  it("reads degrees, minutes and seconds without separators", () => {
+    expect(parseCoordinates("504500N 0013000W")).toEqual({ lat: 50.75, lon: -1.5 });
+  });
+
   it("reads the southern and eastern hemispheres", () => {
     expect(parseCoordinates("36°45′S 174°45′E")).toEqual({ lat: -36.75, lon: 174.75 });
   });
@@ -101,6 +105,7 @@ describe("readCoordinates", () => {
   it.each([
     ["", "unrecognised"],
     ["Cowes", "unrecognised"],
+    ["50.759 - 1.218", "unrecognised"],
     ["50.5 30 N 1.5 30 W", "unrecognised"],
     ["50.7, -1.2, 12", "unrecognised"],
     ["50,76", "singleAxis"],

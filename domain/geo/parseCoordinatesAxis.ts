@@ -21,12 +21,14 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/^\s*LON([^]*)LAT([^]*)$/, "$2;$1"],
   // Admiralty charts put the unit before the decimals: 50°45'.54N.
   [/([°'"])(\.\d+)/g, "$2$1"],
-  // NMEA and NAVTEX omit the separators: 5045.54,N,00113.08,W.
+  // NMEA and NAVTEX omit the separators: 5045.54,N,00113.08,W and 504532N 0011305W.
   [/^\s*(\d\d)(\d\d(?:\.\d+)?),?([NS])[ ,]*(\d{3})(\d\d(?:\.\d+)?),?([EW])/, "$1 $2$3 $4 $5$6"],
+  [/^\s*(\d\d)(\d\d)(\d\d)([NS])\s*(\d{3})(\d\d)(\d\d)([EW])/, "$1 $2 $3$4 $5 $6 $7$8"],
   // A hyphen separates parts only before a hemisphere letter: 50-45.54N.
   [/(\d)(?::|-(?=[\d.-]+\s*[NSEW]))/g, "$1 "],
   [/\s*([°'"])/g, "$1 "],
-  [/([+-])\s+/g, "$1"],
+  // Elsewhere a detached dash could be a separator as well as a sign.
+  [/(^|[,;/])\s*([+-])\s+/g, "$1$2"],
   [/[NSEW]/g, " $& "],
   [/\s+/g, " "],
   [/^ |[ ,;.]+$/g, ""],
