@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { formatClockTime } from "../../domain/format/localTime";
-import { DAY_MS } from "../../domain/units";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/units";
 import { pressButton, renderApp, renderSignedInApp } from "../support/renderApp";
 
 const buildPosition = (lat, lon) => ({ lat, lon, accuracyM: 8, speedKn: 0 });
@@ -35,7 +35,7 @@ async function openNearbyAndDisconnect() {
 
 /** Accepts the previous minute too, since it can change between the response and this call. */
 function buildTimestampPattern(now) {
-  return new RegExp(`saved at (${formatClockTime(now)}|${formatClockTime(now - 60_000)})`);
+  return new RegExp(`saved at (${formatClockTime(now)}|${formatClockTime(now - MINUTE_MS)})`);
 }
 
 describe("offline", () => {
@@ -43,7 +43,7 @@ describe("offline", () => {
     const { phone, services, skipper } = await openNearbyAndDisconnect();
     const expectedTimestamp = buildTimestampPattern(services.clock.now());
     screen.unmount();
-    phone.clock.advanceTime(DAY_MS / 8);
+    phone.clock.advanceTime(3 * HOUR_MS);
 
     await renderApp({
       auth: skipper.auth,
@@ -128,6 +128,16 @@ describe("online", () => {
     await waitFor(() => expect(listPhoneLog("call")).toMatchObject([{ to: "+442392601201" }]));
   });
 
+  it("opens the planner with the POI as its destination", async () => {
+    await openNearby({ position: OFF_COWES });
+    await pressButton(/^East Cowes Marina/);
+
+    await pressButton("Plan a trip here");
+    await pressButton("Next");
+
+    expect(await screen.findByText("Destination · East Cowes Marina")).toBeOnTheScreen();
+  });
+
   it("tells an empty radius from an area outside the coverage", async () => {
     const { setPhoneState } = await openNearby({ position: buildPosition(57.14, -2.05) });
     await screen.findByTestId("map");
@@ -149,6 +159,16 @@ describe("without a position", () => {
     await pressButton("Continue");
 
     expect(await screen.findByText("Haslar Marina")).toBeOnTheScreen();
+  });
+
+  it("opens the radio call from Channel 16", async () => {
+    await openNearby(buildAccess({ isEnabled: false }));
+    await screen.findByText("Location is switched off");
+    await selectCategory("VHF");
+
+    await pressButton(/^Channel 16/);
+
+    expect(await screen.findByRole("heading", { name: /Radio call/ })).toBeOnTheScreen();
   });
 
   it("opens Settings when permission is denied", async () => {

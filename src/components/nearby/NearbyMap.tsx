@@ -20,7 +20,7 @@ import { MapScreen } from "../map/MapScreen";
 
 type Props = CategoryProps & { position: KnownPosition };
 
-const SNAP_POINTS = [156, "62%", "100%"];
+const SNAP_POINTS = [144, "62%", "100%"];
 
 export function NearbyMap({ category, position, onCategoryChange }: Props) {
   const styles = useStyles();

@@ -74,11 +74,11 @@ export function PoiSheet({ poi, onClose }: Props) {
           subtitle="Approximate position"
         />
       </ListCard>
+      <Button label="Plan a trip here" icon="map" onPress={handlePlan} />
       <AppText variant="secondary" color="textMuted">
         <AppText variant="secondaryStrong">Not for navigation.</AppText>
         {source ? ` Source: ${source}.` : null}
       </AppText>
-      <Button label="Plan a trip here" icon="map" onPress={handlePlan} />
     </ModalSheet>
   );
 }

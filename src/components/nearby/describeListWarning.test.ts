@@ -18,7 +18,7 @@ it("combines an old fix and an incomplete list in one warning", () => {
 
   expect(warning).toEqual({
     title: "Your position is 2 h old",
-    message: expect.stringContaining("Closer places may be missing"),
+    message: expect.stringContaining("closer places may be missing"),
     canRetry: true,
   });
 });

@@ -12,14 +12,15 @@ function describeCacheWarning(freshness: Freshness): ListWarning | null {
   if (freshness === "incomplete") {
     return {
       title: "This list may be incomplete",
-      message: "You’re offline, and it was saved for a nearby area. Closer places may be missing.",
+      message:
+        "Can’t reach Shoreward. This was saved for a nearby area, so closer places may be missing.",
       canRetry: true,
     };
   }
   if (freshness === "expired") {
     return {
       title: "This list may be out of date",
-      message: "You’re offline, and it was saved over a week ago.",
+      message: "Can’t reach Shoreward. This was saved over a week ago.",
       canRetry: true,
     };
   }
