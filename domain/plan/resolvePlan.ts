@@ -29,7 +29,7 @@ export function resolvePlan(
   const vessel = findDraftVessel(draft, account);
   if (!vessel)
     return {
-      error: { field: "vessel", message: "This plan’s vessel is no longer in your account." },
+      error: { field: "vessel", message: "This plan’s vessel has been deleted." },
     };
 
   const route = resolveRoute(draft.route);

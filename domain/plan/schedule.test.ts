@@ -110,7 +110,7 @@ describe("describeCalculation", () => {
     const draft = buildDraft({ timeOnSiteMin: 90 }, { isOutAndBack: true });
 
     expect(describeCalculation(calculateSchedule(draft, NOW))).toBe(
-      "12.0 nm at 6 kn is 2 h, plus 1 h 30 min on site",
+      "12.0 nm at 6 kn is 2 h,\nplus 1 h 30 min on site",
     );
   });
 });

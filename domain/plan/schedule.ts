@@ -58,16 +58,17 @@ export function getEarlyEtaWarning(schedule: Schedule, now: number): string | nu
   return `At ${speedKn} kn you’d arrive at ${formatTime(calculatedEtaAt, now)}, after your contacts are texted.`;
 }
 
-/** Example: `19.0 nm at 6 kn is 3 h 10 min, plus 2 h on site`. */
+/** Example: `19.0 nm at 6 kn is 3 h 10 min`, with any time on site on a second line. */
 export function describeCalculation({ routeNm, speedKn, timeOnSiteMin }: Schedule): string {
   const durationText = formatDuration((routeNm / speedKn) * HOUR_MS);
   const passageText = `${formatMeasurement(routeNm)} nm at ${speedKn} kn is ${durationText}`;
   if (timeOnSiteMin === 0) return passageText;
-  return `${passageText}, plus ${formatDuration(timeOnSiteMin * MINUTE_MS)} on site`;
+  return `${passageText},\nplus ${formatDuration(timeOnSiteMin * MINUTE_MS)} on site`;
 }
 
 /** Example: `Leaving now · 1 h 20 min · 6 kn`. */
 export function describeSchedule({ departureAt, etaAt, speedKn }: Schedule, now: number): string {
   const departureText = departureAt > now ? `at ${formatTime(departureAt, now)}` : "now";
-  return `Leaving ${departureText} · ${formatDuration(etaAt - departureAt)} · ${speedKn} kn`;
+  const durationText = etaAt > departureAt ? ` · ${formatDuration(etaAt - departureAt)}` : "";
+  return `Leaving ${departureText}${durationText} · ${speedKn} kn`;
 }

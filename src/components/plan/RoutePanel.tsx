@@ -10,6 +10,7 @@ import {
   resolveRoute,
 } from "../../../domain/plan/draftRoute";
 import { spacing } from "../../theme/metrics";
+import { typography } from "../../theme/typography";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
@@ -45,7 +46,7 @@ export function RoutePanel({ route, onEditPoint, onRemoveWaypoint, onOutAndBackC
   return (
     <MapSheetContent>
       <View style={styles.header}>
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="section" style={styles.title}>
           Where are you going?
         </AppText>
         {resolvedRoute && (
@@ -88,7 +89,12 @@ export function RoutePanel({ route, onEditPoint, onRemoveWaypoint, onOutAndBackC
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  header: {
+    minHeight: typography.heading.lineHeight,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   title: { flex: 1 },
   controls: { gap: spacing.xs },
   removeButton: { marginRight: -spacing.md },

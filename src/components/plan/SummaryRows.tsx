@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { formatMeasurement } from "../../../domain/format/words";
-import { formatDegreesMinutes } from "../../../domain/geo/formatPosition";
 import { calculateRouteNm, resolveRoute } from "../../../domain/plan/draftRoute";
 import type { PlanDraft } from "../../../domain/plan/planDraft";
 import { findDraftVessel, listCheckedItemIds } from "../../../domain/plan/resolvePlan";
 import { formatInterval, type IntervalSec } from "../../../domain/trip/interval";
-import { ACTIVITY_LABELS } from "../../../domain/trip/sailPlan";
+import { ACTIVITY_LABELS, formatRouteTitle } from "../../../domain/trip/sailPlan";
 import { useAccount } from "../../hooks/account/useAccount";
 import { ACTIVITY_ICONS } from "../common/activityIcons";
 import { ListCard } from "../common/ListCard";
@@ -18,26 +17,25 @@ export function SummaryRows({ draft, intervalSec, onIntervalPress }: Props) {
   const navigation = useNavigation();
   const account = useAccount();
   const route = resolveRoute(draft.route);
-  const { destination, isOutAndBack } = draft.route;
   const checkedCount = listCheckedItemIds(draft, account).length;
   const itemCount = account.checklist.length;
 
   return (
     <ListCard>
+      {route && (
+        <ListRow
+          icon="map"
+          title={formatRouteTitle(route)}
+          subtitle={`${formatMeasurement(calculateRouteNm(route))} nm ${draft.route.isOutAndBack ? "in all" : "one way"}`}
+          onPress={() => navigation.navigate("PlanRoute")}
+        />
+      )}
       <ListRow
         icon={ACTIVITY_ICONS[draft.activity]}
         title={findDraftVessel(draft, account)?.name ?? "No vessel"}
         subtitle={ACTIVITY_LABELS[draft.activity]}
         onPress={() => navigation.navigate("PlanDetails")}
       />
-      {route && destination && (
-        <ListRow
-          icon="map"
-          title={`${formatMeasurement(calculateRouteNm(route))} nm ${isOutAndBack ? "out and back" : "one way"}`}
-          subtitle={`To ${destination.name ?? formatDegreesMinutes(destination)}`}
-          onPress={() => navigation.navigate("PlanRoute")}
-        />
-      )}
       <ListRow
         icon="checkbox"
         title={itemCount > 0 ? `Checklist · ${checkedCount} of ${itemCount} ticked` : "Note"}

@@ -1,19 +1,21 @@
-import { RefreshControl } from "react-native";
-
 import { Screen } from "../../components/common/Screen";
+import { ThemedRefreshControl } from "../../components/common/ThemedRefreshControl";
+import { ContactsCard } from "../../components/home/ContactsCard";
+import { DraftCard } from "../../components/home/DraftCard";
+import { GoAgainList } from "../../components/home/GoAgainList";
 import { HomeGreeting } from "../../components/home/HomeGreeting";
-import { NewTripOptions } from "../../components/home/NewTripOptions";
 import { OfflineNotice } from "../../components/home/OfflineNotice";
-import { SafetyRows } from "../../components/home/SafetyRows";
+import { PlanTripCard } from "../../components/home/PlanTripCard";
+import { QuickActions } from "../../components/home/QuickActions";
 import { DisclaimerGate } from "../../components/profile/DisclaimerGate";
 import { HomeTripCards } from "../../components/trip/HomeTripCards";
 import { useTrackerState } from "../../hooks/common/useTrackerState";
 import { useHomeRefresh } from "../../hooks/home/useHomeRefresh";
-import { useTheme } from "../../theme/useTheme";
+import { usePlanLauncher } from "../../hooks/plan/usePlanLauncher";
 
 export function HomeScreen() {
-  const { colors } = useTheme();
   const { isRefreshing, refreshHome } = useHomeRefresh();
+  const { planNewTrip, planAgain } = usePlanLauncher();
   const canStartTrip = useTrackerState(
     ({ loadStatus, activeTrip, remoteTrip }) =>
       loadStatus === "loaded" && !activeTrip && !remoteTrip,
@@ -22,25 +24,20 @@ export function HomeScreen() {
   return (
     <DisclaimerGate>
       <Screen
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshHome}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshHome} />}
       >
         <HomeGreeting />
         <HomeTripCards />
         {canStartTrip && (
           <>
             <OfflineNotice />
-            <NewTripOptions />
+            <DraftCard />
+            <PlanTripCard onPress={planNewTrip} />
           </>
         )}
-        <SafetyRows />
+        <QuickActions canStartTrip={canStartTrip} />
+        {canStartTrip && <GoAgainList onSelect={planAgain} />}
+        <ContactsCard />
       </Screen>
     </DisclaimerGate>
   );

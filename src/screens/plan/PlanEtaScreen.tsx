@@ -8,7 +8,7 @@ import {
   getScheduleError,
   SPEED_ERROR,
 } from "../../../domain/plan/schedule";
-import { MINUTE_MS } from "../../../domain/units";
+import { GRACE_PERIOD_MS } from "../../../domain/trip/eta";
 import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
 import { ScreenHeader } from "../../components/common/ScreenHeader";
@@ -19,11 +19,9 @@ import { EtaCard } from "../../components/plan/EtaCard";
 import { EtaOverrideSheet } from "../../components/plan/EtaOverrideSheet";
 import { ScheduleNotice } from "../../components/plan/ScheduleNotice";
 import { StepFooter } from "../../components/plan/StepFooter";
-import { StepperCard } from "../../components/plan/StepperCard";
+import { TimeOnSiteCard } from "../../components/plan/TimeOnSiteCard";
 import { useNow } from "../../hooks/common/useNow";
 import { usePlanDraft } from "../../hooks/plan/usePlanDraft";
-
-const TIME_ON_SITE_RANGE_MIN = { min: 0, max: 48 * 60, step: 30 };
 
 export function PlanEtaScreen() {
   const now = useNow();
@@ -57,6 +55,7 @@ export function PlanEtaScreen() {
         }
       />
       {schedule && <ScheduleNotice schedule={schedule} now={now} />}
+      {draft.route.isOutAndBack && <TimeOnSiteCard />}
       <DepartureField
         departureAt={draft.departureAt}
         now={now}
@@ -68,23 +67,12 @@ export function PlanEtaScreen() {
         value={draft.speedText}
         onChangeText={(speedText) => updateDraft({ speedText })}
         error={schedule ? undefined : SPEED_ERROR}
-        hint="If in doubt, choose a slower speed."
+        hint={`If in doubt, choose a slower speed. Your contacts are texted ${formatDuration(GRACE_PERIOD_MS)} after your ETA.`}
         inputMode="decimal"
         returnKeyType="done"
         maxLength={5}
         selectTextOnFocus
       />
-      {draft.route.isOutAndBack && (
-        <StepperCard
-          title="Time on site"
-          subtitle="Before you return"
-          label="minutes on site"
-          value={draft.timeOnSiteMin}
-          {...TIME_ON_SITE_RANGE_MIN}
-          formatValue={(timeOnSiteMin) => formatDuration(timeOnSiteMin * MINUTE_MS)}
-          onChange={(timeOnSiteMin) => updateDraft({ timeOnSiteMin })}
-        />
-      )}
       {isOverrideOpen && schedule && (
         <EtaOverrideSheet
           schedule={schedule}

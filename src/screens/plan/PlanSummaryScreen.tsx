@@ -4,9 +4,7 @@ import { resolveRoute } from "../../../domain/plan/draftRoute";
 import { resolvePlan } from "../../../domain/plan/resolvePlan";
 import { calculateSchedule, describeSchedule } from "../../../domain/plan/schedule";
 import type { IntervalSec } from "../../../domain/trip/interval";
-import { formatRouteTitle } from "../../../domain/trip/sailPlan";
 import { SECOND_MS } from "../../../domain/units";
-import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { IconButton } from "../../components/common/IconButton";
 import { IntervalPicker } from "../../components/common/IntervalPicker";
@@ -65,11 +63,6 @@ export function PlanSummaryScreen({ navigation }: ScreenProps<"PlanSummary">) {
         />
       }
     >
-      {route && (
-        <AppText role="heading" variant="section">
-          {formatRouteTitle(route)}
-        </AppText>
-      )}
       {schedule && (
         <EtaCard
           route={route}

@@ -24,15 +24,12 @@ export function TrackOnlyScreen() {
       header={<ScreenHeader />}
       footer={<Button label="Start tracking" isLoading={isStarting} onPress={startTrip} />}
     >
-      <ScreenTitle
-        title="Track only"
-        description="Record where you go, and share a live link if you like."
-      />
+      <ScreenTitle title="Track only" description="Record your track and share it live." />
       <Notice
         tone="warning"
         icon="notifications-off"
         title="Nobody will be alerted"
-        message="There is no ETA, so your contacts get no text if you’re late. For that, plan a trip instead."
+        message="To have your contacts texted if you’re late, plan a trip instead."
       />
       <AppText role="heading" variant="section">
         Position reports
