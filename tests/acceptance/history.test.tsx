@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 
 import { listTrips } from "../../api/history/listTrips";
 import { createSkipper, createUniqueLogin } from "../../dev/seed/createSkipper";
-import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { uploadTrack } from "../../dev/seed/uploadTrack";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { DAY_MS, MINUTE_MS } from "../../domain/units";
 import { buildStraightTrack, createPastTrip } from "../support/pastTrips";
 import { pressButton, renderApp } from "../support/renderApp";

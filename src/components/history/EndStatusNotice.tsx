@@ -1,7 +1,7 @@
+import type { Trip } from "../../../domain/trip/trip";
 import { useTrackerState } from "../../hooks/common/useTrackerState";
 import { useRecentTrips } from "../../hooks/history/useRecentTrips";
 import { useUnsentTrip } from "../../hooks/history/useUnsentTrip";
-import type { Trip } from "../../../domain/trip/trip";
 import { Notice } from "../common/Notice";
 import { MonitoringNotice } from "../trip/MonitoringNotice";
 
@@ -11,7 +11,7 @@ function describeAcknowledgedEnd(trip: Trip, wasOverdue: boolean): string {
   if (trip.mode === "trackOnly") return "Tracking has stopped and your live link is closed.";
   return wasOverdue
     ? "Contacts who were alerted get a text that your trip has ended."
-    : "Your overdue alert is off and your live link is closed.";
+    : "Your overdue alert is off. Tracking has stopped and your live link is closed.";
 }
 
 /** Says whether the end of `trip` has reached the server. */
@@ -21,7 +21,7 @@ export function EndStatusNotice({ trip }: Props) {
   const pastTrip = useRecentTrips().data?.trips.find((listed) => listed.trip.id === trip.id);
 
   if (unsentTrip) return <MonitoringNotice trackedTrip={unsentTrip} />;
-  if (isActiveOnServer) {
+  if (isActiveOnServer || trip.endedAt === null) {
     return (
       <Notice tone="warning" title="This trip is still active" message="End it again from Home." />
     );

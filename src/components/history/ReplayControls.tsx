@@ -79,7 +79,7 @@ export function ReplayControls({ track, progress }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   // The slider's track is at its vertical centre, and forms the base line of the speed profile.
-  slider: { height: sizes.touchTarget, marginTop: -sizes.touchTarget / 2 },
+  slider: { height: sizes.touchTarget, marginTop: spacing.xs - sizes.touchTarget / 2 },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: spacing.sm },
   playButton: {
     width: sizes.button,

@@ -6,7 +6,7 @@ import { useTheme } from "../../theme/useTheme";
 
 type Props = { speedsKn: readonly number[] };
 
-const HEIGHT = 48;
+const HEIGHT = 44;
 
 /** Keeps the drift of an anchored boat from filling the chart. */
 const MIN_SCALE_KN = 2;
@@ -32,7 +32,7 @@ export const SpeedProfile = memo(function SpeedProfile({ speedsKn }: Props) {
         viewBox={`0 0 ${speedsKn.length} ${HEIGHT}`}
         preserveAspectRatio="none"
       >
-        <Path d={buildAreaPath(speedsKn)} fill={colors.primary} fillOpacity={0.14} />
+        <Path d={buildAreaPath(speedsKn)} fill={colors.primaryTint} />
       </Svg>
     </View>
   );

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Polyline } from "react-native-svg";
 
-import { fitToFrame } from "../../../domain/history/fitToFrame";
 import type { LatLng } from "../../../domain/geo/latLng";
+import { fitToFrame } from "../../../domain/history/fitToFrame";
 import { radii } from "../../theme/metrics";
 import { createThemedStyles, useTheme } from "../../theme/useTheme";
 import { Icon } from "../common/Icon";

@@ -31,7 +31,8 @@ export const TripCard = memo(function TripCard({ pastTrip: { trip, summary } }: 
   const badge = unsentTrip && describeUnsentTrip(unsentTrip);
   const title = formatTripTitle(trip);
   const subtitle = `${formatDay(trip.startedAt)} · ${formatTripVessel(trip)}`;
-  const distance = summary.outline ? `${formatMeasurement(summary.distanceNm)} nm` : "No track";
+  const outline = decodeOutline(summary.outline);
+  const distance = outline.length > 1 ? `${formatMeasurement(summary.distanceNm)} nm` : "No track";
   const figures = `${distance} · ${formatDuration(getTripDurationMs(trip))}`;
 
   return (
@@ -41,7 +42,7 @@ export const TripCard = memo(function TripCard({ pastTrip: { trip, summary } }: 
     >
       <Card style={styles.card}>
         <TrackDrawing
-          positions={decodeOutline(summary.outline)}
+          positions={outline}
           width={THUMBNAIL_SIZE}
           height={THUMBNAIL_SIZE}
           lineWidth={2.5}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, sizes, spacing } from "../../theme/metrics";
 import { Skeleton } from "../common/Skeleton";
@@ -6,9 +6,10 @@ import { Skeleton } from "../common/Skeleton";
 const STATISTIC_COUNT = 4;
 
 export function TripDetailSkeleton() {
+  const { height } = useWindowDimensions();
   return (
     <View accessible role="progressbar" aria-label="Loading the trip" style={styles.blocks}>
-      <Skeleton height={240} radius={radii.card} />
+      <Skeleton height={height * 0.4} radius={radii.card} />
       <Skeleton width="70%" height={24} />
       <Skeleton width="50%" height={14} />
       <View style={styles.statistics}>
@@ -16,6 +17,7 @@ export function TripDetailSkeleton() {
           <Skeleton key={index} width="22%" height={sizes.touchTarget} />
         ))}
       </View>
+      <Skeleton height={2 * sizes.button} radius={radii.card} />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function TripListSkeleton({ cardCount, label }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
+  list: { paddingTop: spacing.sm, gap: spacing.md },
   card: { padding: spacing.md, flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

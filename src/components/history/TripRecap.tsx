@@ -12,18 +12,18 @@ import { Button } from "../common/Button";
 type Props = { detail: TripDetail; onReplay(): void };
 
 export function TripRecap({ detail: { trip, reports }, onReplay }: Props) {
-  const window = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const track = useMemo(() => prepareTripTrack(reports), [reports]);
 
   return (
     <View style={styles.recap}>
+      <TripStatistics trip={trip} track={track} />
       <TrackDrawing
         positions={track.line}
-        width={window.width - 2 * spacing.screen}
-        height={Math.round(window.height * 0.28)}
+        width={width - 2 * spacing.screen}
+        height={Math.round(height / 3)}
         lineWidth={4}
       />
-      <TripStatistics trip={trip} track={track} />
       {track.durationMs > 0 ? (
         <Button variant="secondary" icon="play" label="Replay trip" onPress={onReplay} />
       ) : (

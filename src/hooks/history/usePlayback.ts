@@ -7,10 +7,27 @@ import {
   type SharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 
 export const PLAYBACK_RATES = [1, 10, 60] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
+
+/** Runs on the UI thread, because a read from the JS thread can miss a write that precedes it. */
+function animateToEnd(progress: SharedValue<number>, fullDurationMs: number, onFinish: () => void) {
+  "worklet";
+  if (progress.get() >= 1) progress.set(0);
+  const timing = {
+    duration: (1 - progress.get()) * fullDurationMs,
+    easing: Easing.linear,
+    // The user asked for this movement; under reduced motion the default would skip to the end.
+    reduceMotion: ReduceMotion.Never,
+  };
+  progress.set(
+    withTiming(1, timing, (isFinished) => {
+      if (isFinished) scheduleOnRN(onFinish);
+    }),
+  );
+}
 
 /** Animates `progress` from 0 to 1 over `durationMs` of recorded time, divided by the rate. */
 export function usePlayback(progress: SharedValue<number>, durationMs: number) {
@@ -20,30 +37,15 @@ export function usePlayback(progress: SharedValue<number>, durationMs: number) {
   useFocusEffect(
     useCallback(() => {
       if (!isPlaying) return;
-      const timing = {
-        duration: ((1 - progress.get()) * durationMs) / rate,
-        easing: Easing.linear,
-        // The user asked for this movement; under reduced motion the default would skip to the end.
-        reduceMotion: ReduceMotion.Never,
-      };
-      progress.set(
-        withTiming(1, timing, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsPlaying, false);
-        }),
-      );
+      scheduleOnUI(animateToEnd, progress, durationMs / rate, () => setIsPlaying(false));
       return () => cancelAnimation(progress);
     }, [isPlaying, rate, progress, durationMs]),
   );
-
-  function togglePlayback(): void {
-    if (progress.get() >= 1) progress.set(0);
-    setIsPlaying(!isPlaying);
-  }
 
   function seekTo(newProgress: number): void {
     setIsPlaying(false);
     progress.set(newProgress);
   }
 
-  return { isPlaying, rate, setRate, togglePlayback, seekTo };
+  return { isPlaying, rate, setRate, togglePlayback: () => setIsPlaying(!isPlaying), seekTo };
 }

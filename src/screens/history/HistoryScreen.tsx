@@ -1,19 +1,18 @@
-import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 
 import { ErrorNotice } from "../../components/common/ErrorNotice";
 import { ErrorState } from "../../components/common/ErrorState";
 import { ScreenFrame } from "../../components/common/ScreenFrame";
 import { ScreenTitle } from "../../components/common/ScreenTitle";
+import { ThemedRefreshControl } from "../../components/common/ThemedRefreshControl";
 import { EmptyHistory } from "../../components/history/EmptyHistory";
 import { MonthHeader } from "../../components/history/MonthHeader";
 import { TripCard } from "../../components/history/TripCard";
 import { TripListSkeleton } from "../../components/history/TripListSkeleton";
 import { useTripList } from "../../hooks/history/useTripList";
 import { spacing } from "../../theme/metrics";
-import { useTheme } from "../../theme/useTheme";
 
 export function HistoryScreen() {
-  const { colors } = useTheme();
   const { sections, isLoading, error, isRefreshing, refresh, hasMore, loadMore, loadMoreError } =
     useTripList();
   const incompleteMonth = hasMore ? sections.at(-1)?.key : undefined;
@@ -55,15 +54,7 @@ export function HistoryScreen() {
         ListFooterComponent={renderFooter()}
         // The error notice changes the list's height, which would trigger the request again.
         onEndReached={loadMoreError ? undefined : loadMore}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.textMuted}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         contentContainerStyle={styles.content}
       />
     </ScreenFrame>
