@@ -10,11 +10,7 @@ export const PREVIEW_PORT = 8081;
 
 export const AUTH_EMULATOR_HOST = `${HOST}:${emulators.auth.port}`;
 export const FIRESTORE_EMULATOR_HOST = `${HOST}:${emulators.firestore.port}`;
-const functionsPort =
-  process.env.FUNCTIONS_PORT ??
-  new URLSearchParams(globalThis.location?.search).get("functionsPort") ??
-  emulators.functions.port;
-export const FUNCTIONS_URL = `http://${HOST}:${functionsPort}/${PROJECT_ID}/us-central1`;
+export const FUNCTIONS_URL = `http://${HOST}:${emulators.functions.port}/${PROJECT_ID}/us-central1`;
 export const PREVIEW_URL = `http://${HOST}:${PREVIEW_PORT}`;
 
 /** Keeps Google's client libraries from probing a cloud metadata address. */

@@ -45,7 +45,6 @@ export async function bundleFunctions({
       entryPoints: { "website/index": entries.website, "follower/index": entries.follower },
       target: ["safari15", "chrome100"],
       minify: true,
-      define: { "process.env.FUNCTIONS_PORT": "undefined" },
     },
   ];
 

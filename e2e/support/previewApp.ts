@@ -5,9 +5,7 @@ import { createSkipper, createUniqueLogin } from "../../dev/seed/createSkipper";
 export async function openApp(page, { os = "ios" } = {}) {
   // Without Metro's sockets, an edit cannot reload the page during a test.
   await page.routeWebSocket(/.*/, () => {});
-  await page.goto(`${PREVIEW_URL}/?os=${os}&functionsPort=${process.env.FUNCTIONS_PORT ?? 5001}`, {
-    timeout: 200_000,
-  });
+  await page.goto(`${PREVIEW_URL}/?os=${os}`, { timeout: 200_000 });
   await page.waitForFunction(() => "simulator" in window);
 }
 
