@@ -5,11 +5,11 @@ import { type ChildProcessByStdio, spawn } from "node:child_process";
 import { once } from "node:events";
 import type { Readable } from "node:stream";
 
-import { bundleFunctions } from "../scripts/functionsBundle";
 import { OFFLINE_ENVIRONMENT, PROJECT_ID, SMTP_PORT } from "./config";
 import { getEmulatorFirestore } from "./emulatorAdmin";
 import { appendLogEntry } from "./functions/devStore";
 import { startSmsGateway } from "./smsGateway";
+import { bundleFunctions } from "../scripts/functionsBundle";
 
 const DEV_ENTRIES = {
   functions: "dev/functions/index.ts",

@@ -4,7 +4,7 @@ import { formatFirstNames, formatList } from "../format/words";
 export type RegistrationStep = {
   id: "profile" | "vessel" | "contact";
   title: string;
-  /** What was saved once the step is complete, and until then why it is needed. */
+  /** What was saved once the step is complete, and until then what is needed. */
   description: string;
   isComplete: boolean;
 };
@@ -14,19 +14,19 @@ export function listRegistrationSteps({ profile, vessels, contacts }: Account): 
     {
       id: "profile",
       title: "Your details",
-      description: profile?.name ?? "Your name and mobile number",
+      description: profile?.name ?? "Name and mobile",
       isComplete: profile !== null,
     },
     {
       id: "vessel",
       title: "A vessel",
-      description: formatList(vessels.map(({ name }) => name)) || "What searchers would look for",
+      description: formatList(vessels.map(({ name }) => name)) || "Boat, kayak or board",
       isComplete: vessels.length > 0,
     },
     {
       id: "contact",
       title: "An emergency contact",
-      description: formatFirstNames(contacts) || "Who gets a text if you’re late",
+      description: formatFirstNames(contacts) || "Someone ashore",
       isComplete: contacts.length > 0,
     },
   ];

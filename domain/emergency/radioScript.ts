@@ -7,7 +7,7 @@ import { MINUTE_MS } from "../units";
 export type RadioCallKind = "mayday" | "panPan";
 
 /** `words` are followed by `value` if the app knows it, or else by what `placeholder` asks for. */
-export type ScriptLine = { words?: string; value?: string; placeholder?: string };
+type ScriptLine = { words?: string; value?: string; placeholder?: string };
 
 export type RadioCallDetails = {
   vessel: Vessel | null;

@@ -2,7 +2,7 @@ import type { EncodedTrack } from "./trackCodec";
 import type { LatLng } from "../geo/latLng";
 import type { Fix } from "../track/fix";
 
-export type RouteMarkerKind = "start" | "waypoint" | "destination";
+type RouteMarkerKind = "start" | "waypoint" | "destination";
 export type BoatMarkerKind = "current" | "stale" | "overdue";
 
 /** The values that change with every report. */

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { createBoundedStorage } from "./boundedStorage";
+import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 
 const createCache = (storage = createMemoryStorage()) => createBoundedStorage(storage, "index", 10);
 const readValues = (cache, keys) => Promise.all(keys.map(cache.getItem));

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { HOUR_MS } from "../../domain/units";
 import { buildReport } from "./testTrip";
 import { buildSailPlanRequest } from "./tripRequests";
+import { HOUR_MS } from "../../domain/units";
 
 /** Returns a valid call of each signed-in endpoint, in an order that leaves the account as it was. */
 export function listEndpointCalls(skipper, now, pastTripId) {

@@ -16,7 +16,7 @@ export type FollowerMap = {
   fitBounds(bounds: Bounds, paddingPx: number): void;
 };
 
-export type MapOptions = {
+type MapOptions = {
   colors: Colors;
   isDark: boolean;
   /** Called if the map stops working after its creation. */

@@ -1,5 +1,6 @@
 import { deleteLogin } from "./login";
 import { getUserRef } from "./userDocument";
+import { getOutboxRef } from "../alerts/outbox";
 import type { RequestContext } from "../http/defineEndpoint";
 import { HttpError } from "../http/httpError";
 import { deleteUserTripData } from "../trips/deleteTripData";
@@ -13,6 +14,12 @@ export async function deleteAccount({ auth, firestore, userId }: RequestContext)
   await firestore.runTransaction(async (transaction) => {
     const activeTrip = await readActiveTrip(firestore, transaction, userId);
     if (activeTrip) throw new HttpError("tripInProgress", `Trip ${activeTrip.id} has not ended`);
+
+    // A contact who had an overdue text must be told that the trip has ended.
+    const outboxRows = await transaction.get(getOutboxRef(firestore).where("userId", "==", userId));
+    if (outboxRows.docs.some((row) => row.data().nextAttemptAt !== null)) {
+      throw new HttpError("followUpPending", "The user's outbox has an unsent follow-up text");
+    }
     transaction.delete(getUserRef(firestore, userId));
   });
   await deleteUserTripData(firestore, userId);

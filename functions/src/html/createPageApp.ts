@@ -1,3 +1,4 @@
+import compression from "compression";
 import express, { type Express, type RequestHandler } from "express";
 
 function setHeaders(headers: Record<string, string>): RequestHandler {
@@ -19,6 +20,7 @@ export function createPageApp(staticDirectory: string): Express {
         "X-Content-Type-Options": "nosniff",
         "X-Robots-Tag": "noindex",
       }),
+      compression(),
       express.static(staticDirectory, { index: false, redirect: false }),
       setHeaders({ "Cache-Control": "no-store" }),
     );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
+import { useAnnouncement } from "../../hooks/common/useAnnouncement";
 import { useOpenLink } from "../../hooks/profile/useOpenLink";
 import { useServices } from "../../store/ServicesContext";
 import { spacing } from "../../theme/metrics";
@@ -8,12 +9,14 @@ import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { ErrorNotice } from "../common/ErrorNotice";
-import { Notice } from "../common/Notice";
+
+const REFRESHED_TEXT = "Refreshed. There’s still something to add.";
 
 export function WebsiteCard() {
   const { functionsUrl } = useServices();
   const openLink = useOpenLink();
   const refresh = useAccountRefresh();
+  useAnnouncement(refresh.isSuccess ? REFRESHED_TEXT : undefined);
 
   return (
     <Card style={styles.card}>
@@ -40,7 +43,11 @@ export function WebsiteCard() {
         />
       </View>
       <ErrorNotice title="Couldn’t refresh" error={refresh.error} />
-      {refresh.isSuccess && <Notice tone="primary" title="Up to date, but not finished yet" />}
+      {refresh.isSuccess && (
+        <AppText variant="secondary" color="textMuted">
+          {REFRESHED_TEXT}
+        </AppText>
+      )}
     </Card>
   );
 }

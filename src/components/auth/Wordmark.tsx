@@ -19,7 +19,7 @@ export function Wordmark() {
         Shoreward
       </AppText>
       <AppText color="textMuted" isCentred>
-        Someone ashore knows when you’re due
+        Someone ashore knows when&nbsp;you’re&nbsp;due
       </AppText>
     </View>
   );

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { INTERVALS_SEC, type IntervalSec } from "../../../domain/trip/interval";
 import { ChoiceRow } from "./ChoiceRow";
 import { ListCard } from "./ListCard";
+import { INTERVALS_SEC, type IntervalSec } from "../../../domain/trip/interval";
 
 type Props = { value: IntervalSec; onChange(value: IntervalSec): void };
 

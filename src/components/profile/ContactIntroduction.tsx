@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { Contact } from "../../../domain/account/account";
 import { buildContactIntroduction } from "../../../domain/account/contactIntroduction";
@@ -22,6 +22,7 @@ type Props = { contact: Contact };
 export function ContactIntroduction({ contact }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const { sms } = useServices();
   const runAction = useGuardedAction();
   const firstName = getFirstName(contact.name);
@@ -44,10 +45,10 @@ export function ContactIntroduction({ contact }: Props) {
         </>
       }
     >
-      <Illustration name="message" size={160} />
+      <Illustration name="message" size={height / 5} />
       <ScreenTitle
         title={`Let ${firstName} know`}
-        description="An alert comes from a number they won’t recognise. A text from you now tells them to take it seriously."
+        description="An alert comes from an unknown number, so tell them what to expect."
       />
       <View style={styles.bubble}>
         <AppText>{text}</AppText>

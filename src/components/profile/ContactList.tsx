@@ -23,8 +23,8 @@ export function ContactList({ contacts }: Props) {
   return (
     <>
       <AppText color="textMuted">
-        Everyone here gets a text if your trip hasn’t ended {GRACE_PERIOD_MS / MINUTE_MS} minutes
-        after its ETA. Choose people who stay ashore.
+        Everyone here gets a text if a planned trip hasn’t ended {GRACE_PERIOD_MS / MINUTE_MS}{" "}
+        minutes after its ETA. Choose people who stay ashore.
       </AppText>
       <ListCard>
         {contacts.map(({ id, name, mobile }, index) => (

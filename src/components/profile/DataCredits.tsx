@@ -24,6 +24,11 @@ const CREDITS = [
     subtitle: "Contains public sector information licensed under the Open Government Licence v3.0",
     url: "https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/",
   },
+  {
+    title: "Wikipedia",
+    subtitle: "Lifeboat station positions checked against the work of Wikipedia contributors",
+    url: "https://en.wikipedia.org/wiki/Wikipedia:Copyrights",
+  },
 ];
 
 export function DataCredits() {

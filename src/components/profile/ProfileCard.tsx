@@ -30,7 +30,7 @@ export function ProfileCard({ profile, onPress }: Props) {
           </AppText>
         </View>
         <View style={styles.text}>
-          <AppText variant="section" color="onSolid">
+          <AppText variant="section" color="onSolid" numberOfLines={2}>
             {profile.name}
           </AppText>
           <AppText variant="secondary" color="onSolid">

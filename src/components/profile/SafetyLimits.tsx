@@ -8,7 +8,7 @@ export function SafetyLimits() {
       <ListRow
         icon="help-buoy"
         title="Shoreward is an aid only"
-        subtitle="It must never be your sole means of safety. Carry a VHF radio or a beacon too."
+        subtitle="It must never be your sole means of safety. Always carry a VHF radio or a distress beacon too."
       />
       <ListRow
         icon="cloud-offline"
@@ -18,7 +18,7 @@ export function SafetyLimits() {
       <ListRow
         icon="eye-off"
         title="Nobody is watching"
-        subtitle="If you’re late, your contacts get an automatic text. Rescue services are not told."
+        subtitle="If a planned trip runs late, your contacts get an automatic text. Rescue services are not told."
       />
     </ListCard>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { PressableProps } from "react-native";
 
-import { radii, spacing } from "../../theme/metrics";
+import { radii } from "../../theme/metrics";
 import { createThemedStyles } from "../../theme/useTheme";
 import { AppText } from "../common/AppText";
 import { Touchable } from "../common/Touchable";

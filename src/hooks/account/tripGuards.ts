@@ -1,3 +1,4 @@
+import { formatCount } from "../../../domain/format/words";
 import type { Trip } from "../../../domain/trip/trip";
 import type { TrackerState } from "../../tracking/trackerTypes";
 
@@ -5,7 +6,7 @@ export type TripBlocker = { title: string; message: string };
 
 const ACTIVE_TRIP: TripBlocker = {
   title: "End your trip first",
-  message: "You have a trip under way, and this phone is recording it.",
+  message: "You can’t sign out or delete your account while a trip is under way.",
 };
 
 const REMOTE_TRIP: TripBlocker = {
@@ -36,4 +37,15 @@ export function getTripBlocker(state: TrackerState): TripBlocker | null {
   if (state.activeTrip) return ACTIVE_TRIP;
   if (state.remoteTrip) return REMOTE_TRIP;
   return listUnsentEnds(state).length > 0 ? UNSENT_END : null;
+}
+
+/** Returns the confirmation text, which warns of any trip data that signing out would lose. */
+export function describeSignOut({ loadStatus, endedTrips }: TrackerState): string {
+  if (loadStatus !== "loaded") {
+    return "The trips on this phone couldn’t be read. If one is under way, signing out won’t end it and your contacts may be alerted.";
+  }
+  const reportCount = endedTrips.reduce((sum, trip) => sum + trip.pendingReportCount, 0);
+  return reportCount > 0
+    ? `This phone has ${formatCount(reportCount, "position report")} still to send. Sign out now and that part of your track is lost.`
+    : "Your details are removed from this phone. They stay in your account.";
 }

@@ -32,7 +32,7 @@ export function useChecklistEditor() {
   function appendItem({ text }: { text: string }): ChecklistItem[] {
     const newItems = [...items, createItem(text)];
     setItems(newItems);
-    newItemForm.reset();
+    newItemForm.reset(undefined, { keepFieldsRef: true });
     return newItems;
   }
 
@@ -52,6 +52,7 @@ export function useChecklistEditor() {
     newItemControl: newItemForm.control,
     save,
     setItems,
+    focusNewItem: () => newItemForm.setFocus("text"),
     addTypedItem: newItemForm.handleSubmit(appendItem),
     addStarterItems: () => setItems(STARTER_CHECKLIST.map(createItem)),
     saveItems,

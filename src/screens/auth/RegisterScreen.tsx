@@ -5,6 +5,7 @@ import {
   createRegisterFormSchema,
   MIN_PASSWORD_LENGTH,
 } from "../../../domain/account/forms/registerForm";
+import { AppText } from "../../components/common/AppText";
 import { FormTextField } from "../../components/common/FormTextField";
 import {
   EMAIL_INPUT_PROPS,
@@ -14,7 +15,6 @@ import {
   OWN_NAME_INPUT_PROPS,
   PASSWORD_INPUT_PROPS,
 } from "../../components/common/inputProps";
-import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
 import { ScreenHeader } from "../../components/common/ScreenHeader";
 import { SubmitButton } from "../../components/common/SubmitButton";
@@ -44,6 +44,10 @@ export function RegisterScreen() {
         />
       }
     >
+      <AppText color="textMuted">
+        After this, finish registering with a vessel and a contact, on the Shoreward website or
+        here.
+      </AppText>
       <FormTextField
         control={control}
         name="name"
@@ -70,11 +74,6 @@ export function RegisterScreen() {
         passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         {...getDoneKeyProps(handleRegister)}
-      />
-      <Notice
-        tone="primary"
-        title="Next: a vessel and a contact"
-        message="Before your first trip, finish registering on the Shoreward website with this same login, or here in the app."
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { AppText } from "../../components/common/AppText";
 import { Button } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
 import { FormTextField } from "../../components/common/FormTextField";
+import { IconButton } from "../../components/common/IconButton";
 import { getNextKeyProps } from "../../components/common/inputProps";
 import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
@@ -17,11 +18,26 @@ import { useChecklistEditor } from "../../hooks/profile/useChecklistEditor";
 export function ChecklistEditorScreen() {
   const editor = useChecklistEditor();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const isFull = editor.items.length >= LIMITS.checklistItems;
 
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<ScreenHeader title="Safety checklist" />}
+      header={
+        <ScreenHeader
+          title="Checklist"
+          trailing={
+            !isFull && (
+              <IconButton
+                icon="add"
+                color="primary"
+                label="Write a new item"
+                onPress={editor.focusNewItem}
+              />
+            )
+          }
+        />
+      }
       footer={
         <SubmitButton
           label="Save checklist"
@@ -51,7 +67,7 @@ export function ChecklistEditorScreen() {
           />
         </>
       )}
-      {editor.items.length < LIMITS.checklistItems ? (
+      {!isFull ? (
         <>
           <FormTextField
             control={editor.newItemControl}

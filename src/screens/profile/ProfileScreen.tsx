@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { RefreshControl } from "react-native";
 
 import { ErrorNotice } from "../../components/common/ErrorNotice";
 import { ListCard } from "../../components/common/ListCard";
@@ -8,6 +7,7 @@ import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
 import { ScreenTitle } from "../../components/common/ScreenTitle";
 import { SkeletonRows } from "../../components/common/SkeletonRows";
+import { ThemedRefreshControl } from "../../components/common/ThemedRefreshControl";
 import { AccountActions } from "../../components/profile/AccountActions";
 import { AccountLinks } from "../../components/profile/AccountLinks";
 import { useAccountQuery } from "../../hooks/account/useAccount";
@@ -15,11 +15,9 @@ import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
 import { useSession } from "../../hooks/common/useSession";
 import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
-import { useTheme } from "../../theme/useTheme";
 
 export function ProfileScreen() {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const { storeReview } = useServices();
   const { status } = useSession();
   const { data: account, error, isFetching, isPending } = useAccountQuery();
@@ -29,13 +27,7 @@ export function ProfileScreen() {
   return (
     <Screen
       refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
+        <ThemedRefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />
       }
     >
       <ScreenTitle title="Profile" />

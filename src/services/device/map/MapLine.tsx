@@ -2,11 +2,11 @@ import { useMemo } from "react";
 import { PixelRatio, Platform } from "react-native";
 import { Polyline } from "react-native-maps";
 
+import { toCoordinate } from "./coordinates";
 import { calculatePathNm } from "../../../../domain/geo/geodesy";
 import type { LatLng } from "../../../../domain/geo/latLng";
 import { METRES_PER_NM } from "../../../../domain/units";
 import type { MapLineProps } from "../../componentTypes";
-import { toCoordinate } from "./coordinates";
 
 const IOS_DASH_COUNT = 40;
 

@@ -2,10 +2,10 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Marker } from "react-native-maps";
 
+import { toCoordinate, toLatLng } from "./coordinates";
 import type { Colors } from "../../../theme/colors";
 import { useTheme } from "../../../theme/useTheme";
 import type { MapMarkerProps } from "../../componentTypes";
-import { toCoordinate, toLatLng } from "./coordinates";
 
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import GoogleMapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { listFitCoordinates, toCoordinate, toLatLng } from "./coordinates";
+import { buildMapStyle } from "./mapStyle";
 import { MAP_FIT_MARGIN } from "../../../theme/metrics";
 import { useTheme } from "../../../theme/useTheme";
 import type { MapViewProps } from "../../componentTypes";
-import { listFitCoordinates, toCoordinate, toLatLng } from "./coordinates";
-import { buildMapStyle } from "./mapStyle";
 
 const { horizontal, vertical } = MAP_FIT_MARGIN;
 const EDGE_PADDING = { top: vertical, bottom: vertical, left: horizontal, right: horizontal };
