@@ -2,6 +2,7 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 const INTERNATIONAL_EMERGENCY_NUMBER = "112";
 
+// After a change, run `npm run build:regions`.
 const EMERGENCY_NUMBERS = [
   { number: "999", countries: ["GB", "GG", "IM", "JE", "GI", "VG", "FK"] },
   { number: "911", countries: ["US", "CA", "PR", "VI", "GU", "AS", "MP", "BM", "KY"] },

@@ -9,6 +9,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
   config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
   config.resolver.sourceExts.push("svg");
+  // Without "module", @hookform/resolvers loads as CommonJS and adds a second react-hook-form.
+  config.resolver.resolverMainFields = ["react-native", "browser", "module", "main"];
   return config;
 }
 

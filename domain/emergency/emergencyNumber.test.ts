@@ -1,4 +1,7 @@
+import { iso1A2Code } from "@rapideditor/country-coder";
+
 import { findEmergencyNumber } from "./emergencyNumber";
+import { getEmergencyNumber } from "../country";
 
 const BRITISH_MOBILE = "+447700900123";
 
@@ -21,4 +24,18 @@ it("uses the mobile's country without a position", () => {
 
 it("returns 112 with neither a position nor a mobile", () => {
   expect(findEmergencyNumber(null, null)).toBe("112");
+});
+
+it("agrees with country-coder's borders on a one-degree grid", () => {
+  const mismatches = [];
+
+  for (let lat = -59.487; lat < 75; lat += 1) {
+    for (let lon = -179.513; lon < 180; lon += 1) {
+      const country = iso1A2Code([lon, lat], { level: "territory" });
+      if (findEmergencyNumber({ lat, lon }, null) !== getEmergencyNumber(country))
+        mismatches.push({ lat, lon, country });
+    }
+  }
+
+  expect(mismatches).toEqual([]);
 });

@@ -1,17 +1,20 @@
-import type * as CountryCoder from "@rapideditor/country-coder";
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 
 import { getEmergencyNumber, getPhoneCountry } from "../country";
+// Written by `npm run build:regions`.
+import emergencyRegions from "./emergencyRegions.json";
 import type { LatLng } from "../geo/latLng";
 
-/** Returns null on the open ocean. A territory counts as a country: Bermuda does not use 999. */
-function findCountry({ lat, lon }: LatLng): string | null {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- It indexes every border as it loads, which an import would add to each cold start.
-  const countryCoder: typeof CountryCoder = require("@rapideditor/country-coder");
-  return countryCoder.iso1A2Code([lon, lat], { level: "territory" });
+/** Returns null on the open ocean. */
+function findRegionNumber({ lat, lon }: LatLng): string | null {
+  const region = emergencyRegions.find(({ coordinates }) =>
+    booleanPointInPolygon([lon, lat], { type: "MultiPolygon", coordinates }),
+  );
+  return region?.emergencyNumber ?? null;
 }
 
 /** Returns the number of the country at `position`, else of the country of `mobile`, else 112. */
 export function findEmergencyNumber(position: LatLng | null, mobile: string | null): string {
-  const positionCountry = position && findCountry(position);
-  return getEmergencyNumber(positionCountry ?? (mobile && getPhoneCountry(mobile)));
+  const regionNumber = position && findRegionNumber(position);
+  return regionNumber ?? getEmergencyNumber(mobile && getPhoneCountry(mobile));
 }

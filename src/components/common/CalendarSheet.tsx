@@ -1,6 +1,8 @@
 import { format } from "date-fns/format";
 import { set } from "date-fns/set";
-import { Calendar, type DateData } from "react-native-calendars";
+import type { DateData } from "react-native-calendars";
+// The package's index also bundles its agenda and timeline, moment and the whole of lodash.
+import Calendar from "react-native-calendars/src/calendar";
 
 import { Icon } from "./Icon";
 import { ModalSheet } from "./ModalSheet";

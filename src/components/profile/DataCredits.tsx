@@ -29,6 +29,11 @@ const CREDITS = [
     subtitle: "Lifeboat station positions checked against the work of Wikipedia contributors",
     url: "https://en.wikipedia.org/wiki/Wikipedia:Copyrights",
   },
+  {
+    title: "country-coder",
+    subtitle: "Borders for emergency numbers © country-coder contributors, ISC licence",
+    url: "https://github.com/rapideditor/country-coder/blob/main/LICENSE.md",
+  },
 ];
 
 export function DataCredits() {
