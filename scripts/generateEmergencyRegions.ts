@@ -8,7 +8,7 @@ import { union } from "@turf/union";
 import type { Feature, MultiPolygon } from "geojson";
 
 import { getEmergencyNumber } from "../domain/country";
-import { groupBy } from "../functions/src/groupBy";
+import { groupBy } from "../domain/groupBy";
 
 /** A territory counts as a country, so the smallest match is used: Bermuda does not use 999. */
 function getFeatureNumber({ properties }: RegionFeature): string {

@@ -6,9 +6,9 @@ import { leaseDueTexts } from "./leaseDueTexts";
 import { getOutboxRef, isRowDue, type OutboxRowRef } from "./outbox";
 import { recordSendOutcomes } from "./recordSendOutcomes";
 import { createSmsGateway, type SmsGateway } from "./smsGateway";
+import { groupBy } from "../../../domain/groupBy";
 import { LIMITS } from "../../../domain/limits";
 import type { Dependencies } from "../dependencies";
-import { groupBy } from "../groupBy";
 
 const CONCURRENT_TRIP_COUNT = 8;
 /** One for each text in progress, so that none waits in the pool after its trip was rechecked. */

@@ -1,9 +1,9 @@
 import type { CollectionReference, Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getTripsRef, type TripDocument } from "./tripDocument";
+import { groupBy } from "../../../domain/groupBy";
 import type { Report } from "../../../domain/track/reportCodec";
 import { MINUTE_MS, SECOND_MS } from "../../../domain/units";
-import { groupBy } from "../groupBy";
 
 /** At one report a second, a chunk holds at most 1,800 reports, about 90 KB. */
 const CHUNK_DURATION_MS = 30 * MINUTE_MS;
