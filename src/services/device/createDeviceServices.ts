@@ -3,7 +3,6 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Battery from "expo-battery";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
-import { addNetworkStateListener } from "expo-network";
 import { sendSMSAsync } from "expo-sms";
 import * as StoreReview from "expo-store-review";
 
@@ -14,6 +13,7 @@ import { createLocationService } from "./location";
 import { MapLine } from "./map/MapLine";
 import { MapMarker } from "./map/MapMarker";
 import { MapView } from "./map/MapView";
+import { network } from "./network";
 import { createNotificationService } from "./notifications";
 import { platform } from "./platform";
 import { secureStorage } from "./secureStorage";
@@ -68,15 +68,7 @@ export function createDeviceServices(hostedServices: HostedServices): Services {
       dialNumber: (phoneNumber) => openUrl(`tel:${phoneNumber}`),
     },
     location: createLocationService(crashReports),
-    network: {
-      httpAdapter: "xhr",
-      onConnectivityChanged(listener) {
-        const subscription = addNetworkStateListener(({ isConnected }) =>
-          listener(isConnected === true),
-        );
-        return () => subscription.remove();
-      },
-    },
+    network,
     notifications: createNotificationService(),
     platform,
     secureStorage,
