@@ -30,6 +30,8 @@ export function MapLine({ positions, color, width, isDashed }: MapLineProps) {
       coordinates={coordinates}
       strokeColor={color}
       strokeWidth={width}
+      // With a round cap, Android draws each dash as a dot.
+      lineCap={isDashed ? "butt" : "round"}
       lineDashPattern={isDashed ? calculateDashPattern(positions, width) : undefined}
     />
   );

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { Fragment, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import GoogleMapView, { type MapPressEvent, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
@@ -24,10 +24,12 @@ export function MapView({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<GoogleMapView>(null);
-  // Android's map throws if it gets padding before it exists, or bounds before it has a size.
-  const [isCreated, setIsCreated] = useState(false);
+  // Android creates the map again each time its screen returns, and restores every line with its
+  // initial coordinates. Keying the children by this count replaces those lines.
+  const [creationCount, setCreationCount] = useState(0);
   const [hasLayout, setHasLayout] = useState(false);
-  const isReady = isCreated && hasLayout;
+  // Android's map throws if it gets padding before it exists, or bounds before it has a size.
+  const isReady = creationCount > 0 && hasLayout;
 
   useEffect(() => {
     if (!isReady || isCameraFree) return;
@@ -35,7 +37,7 @@ export function MapView({
       edgePadding: EDGE_PADDING,
       animated: !isMotionReduced,
     });
-  }, [isReady, isCameraFree, bounds, insets.top, insets.bottom, isMotionReduced]);
+  }, [isReady, creationCount, isCameraFree, bounds, insets.top, insets.bottom, isMotionReduced]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     if (nativeEvent.action !== "marker-press") onPress?.(toLatLng(nativeEvent.coordinate));
@@ -60,12 +62,12 @@ export function MapView({
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsCreated(true)}
+      onMapReady={() => setCreationCount((count) => count + 1)}
       onLayout={() => setHasLayout(true)}
       onPress={handlePress}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onGesture?.()}
     >
-      {children}
+      {isReady && <Fragment key={creationCount}>{children}</Fragment>}
     </GoogleMapView>
   );
 }
