@@ -11,6 +11,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationCategoryAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -33,6 +34,12 @@ it("schedules a time-sensitive notification at least one second ahead", async ()
     content: { interruptionLevel: "timeSensitive" },
     trigger: { seconds: 1 },
   });
+});
+
+it("dismisses the displayed notification whose id is scheduled again", async () => {
+  await createNotificationService().scheduleNotification({ ...REMINDER, id: "displayed" });
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith("displayed");
 });
 
 it("opens the app for every action", async () => {

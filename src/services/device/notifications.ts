@@ -61,6 +61,8 @@ export function createNotificationService(): NotificationService {
       await registerChannelAndActions();
       // Showing a notification now does not replace a scheduled one with its id.
       await Notifications.cancelScheduledNotificationAsync(id);
+      // Nor does scheduling one remove a displayed one, whose text names the previous ETA.
+      if (delayMs > 0) await Notifications.dismissNotificationAsync(id);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: {
