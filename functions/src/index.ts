@@ -9,7 +9,7 @@ import { createFunctions } from "./createFunctions";
 
 const REGION = "europe-west2";
 
-// `firebase deploy` stops and names any parameter that has neither a value nor a default.
+// `firebase deploy` prompts for each parameter that has no value, even one with a default.
 const smtpUrl = defineSecret("SMS_GATEWAY_SMTP_URL");
 const fromAddress = defineString("SMS_GATEWAY_FROM_ADDRESS");
 const addressTemplate = defineString("SMS_GATEWAY_ADDRESS_TEMPLATE");
