@@ -17,6 +17,9 @@ export const tripEditSchema = editablePlanSchema
   .strict();
 export type TripEdit = z.infer<typeof tripEditSchema>;
 
+/** The fields for which the server keeps the change with the latest `changedAt`. */
+export const editableFieldSchema = z.enum([...tripEditSchema.keyof().options, "flagAlpha"]);
+
 export const planChangeSchema = z.object({
   id: z.string(),
   field: editablePlanSchema.keyof(),

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { LIMITS } from "../limits";
 import { idSchema, instantSchema } from "../primitives";
 import { pushMessageSchema } from "../push";
-import { tripEditSchema } from "./planChange";
+import { editableFieldSchema, tripEditSchema } from "./planChange";
 import { sailPlanSchema } from "./sailPlan";
 import { batteryPercentSchema, clientTripFieldsSchema, tripSchema } from "./trip";
 
@@ -14,6 +14,8 @@ const commonRegistrationShape = {
   ...clientTripFieldsSchema.shape,
   /** The time of the latest edit that this request includes, or `startedAt`. */
   changedAt: instantSchema,
+  /** The `changedAt` of each field edited since Start. If set, a repeat applies only these fields. */
+  fieldChangedAt: z.partialRecord(editableFieldSchema, instantSchema).optional(),
 };
 
 export const registerTripRequestSchema = z.discriminatedUnion("mode", [

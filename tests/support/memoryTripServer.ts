@@ -3,6 +3,7 @@ import * as schemas from "../../domain/trip/requests";
 import { HttpError } from "../../functions/src/http/httpError";
 import { applyEdit } from "../../functions/src/trips/applyEdit";
 import { applyEnd } from "../../functions/src/trips/applyEnd";
+import { applyRegistration } from "../../functions/src/trips/applyRegistration";
 import { buildTripDocument } from "../../functions/src/trips/buildTripDocument";
 import { selectLatestFix } from "../../functions/src/trips/selectLatestFix";
 import { toTrip, toTripResponse } from "../../functions/src/trips/toTrip";
@@ -43,10 +44,7 @@ export function createMemoryTripServer(account, getTime) {
         trips.set(request.id, buildTripDocument(request, account, getTime()));
         reportsByTripId.set(request.id, new Map());
       }
-      return mutateTrip(request.id, (trip) => {
-        const editedTrip = applyEdit(trip, request, request.changedAt, getTime());
-        return request.endedAt ? applyEnd(editedTrip, request.endedAt, getTime()) : editedTrip;
-      });
+      return mutateTrip(request.id, (trip) => applyRegistration(trip, request, getTime()));
     },
     updatePlan(body) {
       const { tripId, edit, changedAt } = schemas.updatePlanRequestSchema.parse(body);

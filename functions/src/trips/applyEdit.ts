@@ -1,9 +1,8 @@
 import { correctClientTime, isInFuture } from "./clientTime";
 import type { TripDocument } from "./tripDocument";
 import { isOverdue } from "../../../domain/trip/eta";
-import { type TripEdit, tripEditSchema } from "../../../domain/trip/planChange";
+import { editableFieldSchema, type TripEdit } from "../../../domain/trip/planChange";
 
-const EDITABLE_FIELDS = [...tripEditSchema.keyof().options, "flagAlpha"] as const;
 const MAX_FUTURE_CHANGED_AT_COUNT = 20;
 
 /** An edit that arrives after its own ETA's alert time leaves the current alert in force. */
@@ -25,7 +24,7 @@ export function applyEdit(
   const futureChangedAts = isInFuture(clientChangedAt, now)
     ? [...trip.futureChangedAts, clientChangedAt].slice(-MAX_FUTURE_CHANGED_AT_COUNT)
     : trip.futureChangedAts;
-  const fields = EDITABLE_FIELDS.filter(
+  const fields = editableFieldSchema.options.filter(
     (field) => edit[field] !== undefined && changedAt >= trip.fieldChangedAt[field],
   );
   const editedTrip = {

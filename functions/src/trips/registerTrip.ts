@@ -1,7 +1,6 @@
 import { GrpcStatus, type Transaction } from "firebase-admin/firestore";
 
-import { applyEdit } from "./applyEdit";
-import { applyEnd } from "./applyEnd";
+import { applyRegistration } from "./applyRegistration";
 import { assertEtaWithinLimit } from "./assertEtaWithinLimit";
 import { buildTripDocument } from "./buildTripDocument";
 import { mutateTrip } from "./mutateTrip";
@@ -47,17 +46,6 @@ async function createTrip(
     transaction.create(getActiveTripPointerRef(firestore, userId), { tripId });
   }
   return trip;
-}
-
-/** After a lost response, the phone registers again with the edits and the End made since. */
-function applyRegistration(trip: TripDocument, request: RegisterTripRequest, now: number) {
-  if (request.mode !== trip.mode) {
-    throw new HttpError("invalidRequest", `mode is ${request.mode}; expected ${trip.mode}`);
-  }
-  const editedTrip = applyEdit(trip, request, request.changedAt, now);
-  if (request.endedAt !== null) return applyEnd(editedTrip, request.endedAt, now);
-  if (request.mode === "sailPlan") assertEtaWithinLimit(request.etaAt, now);
-  return editedTrip;
 }
 
 export async function registerTrip(

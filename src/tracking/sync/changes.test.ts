@@ -141,6 +141,21 @@ describe("pending changes", () => {
     expect(app.server.trips.get(tripId).status).toBe("ended");
   });
 
+  it("ends a trip and then registers the one that was started behind its unsent End", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    await app.setPhoneState({ isConnected: false });
+    await app.runAction("endTrip");
+    await app.startTrip();
+
+    await app.restartApp({ isConnected: true });
+
+    expect([...app.server.trips.values()]).toMatchObject([
+      { status: "ended", shareToken: null },
+      { status: "active" },
+    ]);
+  });
+
   it("refuses a second trip while one is active", async () => {
     const app = await startTracker();
     await app.startTrip();
@@ -172,6 +187,21 @@ describe("changes made elsewhere", () => {
     await app.setPhoneState({ isConnected: true });
 
     expect(app.getStatus()).toMatchObject({ kind: "monitored", alert: { etaAt: LATER_ETA_AT } });
+  });
+
+  it("keeps a new ETA when a registration with a later Flag Alpha is repeated", async () => {
+    const app = await startTracker();
+    app.network.failOnce("registerTrip", FAULTS.loseResponse);
+    const tripId = await app.startTrip();
+    await app.setPhoneState({ isConnected: false });
+    await app.advanceTime(MINUTE_MS);
+    app.server.updatePlan({ tripId, changedAt: app.now, edit: { etaAt: LATER_ETA_AT } });
+    await app.advanceTime(MINUTE_MS);
+    await app.runAction("setFlagAlpha", true);
+
+    await app.setPhoneState({ isConnected: true });
+
+    expect(app.server.trips.get(tripId)).toMatchObject({ etaAt: LATER_ETA_AT, flagAlpha: true });
   });
 
   it("stops tracking and tells the skipper when the trip was ended", async () => {

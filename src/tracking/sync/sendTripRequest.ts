@@ -19,10 +19,22 @@ import { buildTripView } from "../state/localTrip";
 import type { LocalTrip } from "../state/storedState";
 import type { AccountContext } from "../trackerDependencies";
 
+function buildFieldChangedAt({ pendingEdits, pendingFlagAlpha }: LocalTrip) {
+  const entries = pendingEdits.flatMap(({ edit, changedAt }) =>
+    Object.keys(edit).map((field) => [field, changedAt] as const),
+  );
+  if (pendingFlagAlpha) entries.push(["flagAlpha", pendingFlagAlpha.changedAt]);
+  return Object.fromEntries(entries);
+}
+
 /** Carries the pending changes, so that a trip extended or ended offline raises no false alert. */
 function buildRegistration(trip: LocalTrip): RegisterTripRequest {
   const view = buildTripView(trip);
-  const commonFields = { ...clientTripFieldsSchema.parse(view), changedAt: trip.lastChangedAt };
+  const commonFields = {
+    ...clientTripFieldsSchema.parse(view),
+    changedAt: trip.lastChangedAt,
+    fieldChangedAt: buildFieldChangedAt(trip),
+  };
   if (view.mode === "trackOnly") return { ...commonFields, mode: "trackOnly" };
   const { checkedItemIds } = trip;
   return { ...commonFields, ...sailPlanSchema.parse(view), mode: "sailPlan", checkedItemIds };

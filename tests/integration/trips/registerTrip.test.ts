@@ -153,6 +153,21 @@ describe("a repeated registration", () => {
     expect(response.trip.etaAt).toBe(now + 3 * HOUR_MS);
   });
 
+  it("does not undo an earlier edit of a field that the phone has not changed", async () => {
+    const trip = await registerTestTrip(server, skipper);
+    await trip.updatePlan({ etaAt: now + 3 * HOUR_MS });
+    server.clock.advanceTime(MINUTE_MS);
+
+    const response = await registerTrip(skipper.api, {
+      ...trip.request,
+      flagAlpha: true,
+      changedAt: now + MINUTE_MS,
+      fieldChangedAt: { flagAlpha: now + MINUTE_MS },
+    });
+
+    expect(response.trip).toMatchObject({ etaAt: now + 3 * HOUR_MS, flagAlpha: true });
+  });
+
   it("does not reopen an ended trip", async () => {
     const trip = await registerTestTrip(server, skipper);
     await trip.end();
