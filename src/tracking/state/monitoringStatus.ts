@@ -36,8 +36,9 @@ function getStatusIgnoringRejections(trip: LocalTrip, now: number): MonitoringSt
 
 export function getMonitoringStatus(trip: LocalTrip, now: number): MonitoringStatus {
   const status = getStatusIgnoringRejections(trip, now);
-  // Rejected reports or a rejected flag must not hide that the contacts are being texted.
-  const otherRejection = status.kind === "overdue" ? undefined : trip.rejections[0];
+  // Rejected reports or a rejected flag must hide neither an alert nor an unsent plan edit.
+  const isUrgent = status.kind === "overdue" || status.kind === "changePending";
+  const otherRejection = isUrgent ? undefined : trip.rejections[0];
   const rejection = findAlertRejection(trip) ?? otherRejection;
   return rejection ? { kind: "rejected", alert: getScheduledAlert(trip), rejection } : status;
 }

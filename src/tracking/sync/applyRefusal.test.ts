@@ -60,6 +60,37 @@ describe("another active trip", () => {
     expect(app.getStatus().kind).toBe("monitored");
   });
 
+  it("lets the new trip register when it ends before the phone could read it", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+    app.network.failOnce("getActiveTrip", FAULTS.dropRequest);
+    await app.startTrip();
+    app.server.endTrip({ tripId: remoteTripId, endedAt: app.now, finalReport: null });
+
+    await app.advanceTime(5 * SECOND_MS);
+
+    expect(app.getStatus().kind).toBe("monitored");
+  });
+
+  it("lets the new trip register when End finds it deleted", async () => {
+    const { app, remoteTripId } = await startWithRemoteTrip();
+    await app.startTrip();
+    app.server.trips.delete(remoteTripId);
+    app.network.refuseOnce("endTrip", "tripDeleted");
+
+    await app.runAction("endRemoteTrip");
+
+    expect(app.getStatus().kind).toBe("monitored");
+  });
+
+  it("causes no request loop when getActiveTrip does not return it", async () => {
+    const app = await startTracker();
+    app.network.refuseOnce("registerTrip", "tripAlreadyActive");
+
+    await app.startTrip();
+
+    expect(app.network.listBodies("registerTrip")).toHaveLength(1);
+  });
+
   it("replaces the rejected trip when resumed, and the rejected trip's track is saved", async () => {
     const { app, remoteTripId } = await startWithRemoteTrip();
     const rejectedTripId = await app.startTrip();
@@ -98,6 +129,17 @@ describe("a refusal", () => {
     await app.runAction("endTrip");
 
     expect(app.getState().endedTrips[0].status.kind).toBe("endPending");
+  });
+
+  it("of reports does not hide that a new ETA is pending", async () => {
+    const app = await startTracker();
+    app.network.refuseOnce("postReports", "invalidRequest");
+    await app.startTrip();
+    await app.setPhoneState({ isConnected: false });
+
+    await app.runAction("editTrip", { etaAt: START_AT + 2 * HOUR_MS });
+
+    expect(app.getStatus().kind).toBe("changePending");
   });
 
   it("of a repeated registration does not hold up End", async () => {
@@ -196,6 +238,19 @@ describe("authentication", () => {
     });
   });
 
+  it("refreshes the token once and keeps the sign-in after a 401 in the background", async () => {
+    const app = await startTracker();
+    await app.startTrip();
+    await app.restartApp({ isInForeground: false });
+    const getIdToken = jest.spyOn(app.phone.services.auth, "getIdToken");
+    app.network.refuseOnce("postReports", "unauthenticated");
+
+    await app.runLocationTask(5 * MINUTE_MS, MINUTE_MS);
+
+    expect(getIdToken.mock.calls).toEqual([[false], [true]]);
+    expect(app.session.store.getState().status).toBe("signedIn");
+  });
+
   it("keeps recording when the session has expired", async () => {
     const app = await startTracker();
     await app.startTrip();
@@ -219,6 +274,18 @@ describe("authentication", () => {
     await flushPromises();
 
     expect(app.server.trips.get(tripId).personsOnBoard).toBe(5);
+  });
+
+  it("sends an ETA that two 401s refused once the server accepts the token again", async () => {
+    const app = await startTracker();
+    const tripId = await app.startTrip();
+    app.network.refuseOnce("updatePlan", "unauthenticated");
+    app.network.refuseOnce("updatePlan", "unauthenticated");
+    await app.runAction("editTrip", { etaAt: START_AT + 2 * HOUR_MS });
+
+    await app.runLocationTask(5 * MINUTE_MS, MINUTE_MS);
+
+    expect(app.server.trips.get(tripId).etaAt).toBe(START_AT + 2 * HOUR_MS);
   });
 
   it("neither shows nor sends one account's trip after another signs in", async () => {

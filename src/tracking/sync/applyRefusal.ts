@@ -1,6 +1,11 @@
 import { applyServerTrip, removeSentChanges } from "./applyResponse";
 import type { SyncRequest } from "./nextRequest";
-import { removeRejections, removeTrips, updateTrip } from "../state/localTrip";
+import {
+  clearRejectionsByCode,
+  removeRejections,
+  removeTrips,
+  updateTrip,
+} from "../state/localTrip";
 import type { LocalTrip, StoredState } from "../state/storedState";
 import type { Rejection } from "../trackerTypes";
 
@@ -52,7 +57,10 @@ export function applyRefusal(
   if (request.kind === "remoteCheck") return { ...state, isRemoteCheckDue: false };
 
   const { base } = request.trip;
-  if (code === "tripDeleted") return removeTrips(state, (trip) => trip.base.id === base.id);
+  if (code === "tripDeleted") {
+    const remainingState = removeTrips(state, (trip) => trip.base.id === base.id);
+    return clearRejectionsByCode(remainingState, "tripAlreadyActive");
+  }
   if (code === "tripEnded" && base.status !== "ended")
     return applyServerTrip(
       state,

@@ -1,8 +1,11 @@
+import { calculateDueAt } from "./backoff";
 import type { TripRequest } from "./nextRequest";
 import type { Trip } from "../../../domain/trip/trip";
+import { SECOND_MS } from "../../../domain/units";
 import {
   clearRejectionsByCode,
   countPendingReports,
+  findActiveTrip,
   findTrip,
   isEndAcknowledged,
   removeRejections,
@@ -10,6 +13,9 @@ import {
   updateTrip,
 } from "../state/localTrip";
 import type { LocalTrip, StoredState } from "../state/storedState";
+
+/** Prevents a request loop if `registerTrip` sees an active trip and `getActiveTrip` does not. */
+const REGISTRATION_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** A change made while the request was in flight has a later `changedAt`, and stays pending. */
 export function removeSentChanges(
@@ -87,11 +93,16 @@ export function applyTripResponse(
 }
 
 /** Applies the response of `getActiveTrip`. */
-export function applyRemoteCheck(state: StoredState, activeTrip: Trip | null): StoredState {
+export function applyRemoteCheck(
+  state: StoredState,
+  activeTrip: Trip | null,
+  now: number,
+): StoredState {
   const remoteTrip = activeTrip && !findTrip(state, activeTrip.id) ? activeTrip : null;
   const checkedState = { ...state, remoteTrip, isRemoteCheckDue: false };
-  const hasRemoteTripEnded = state.remoteTrip !== null && activeTrip === null;
-  return hasRemoteTripEnded
+  const refusedAt = findActiveTrip(state)?.lastResponseAt ?? null;
+  const isRetryDue = calculateDueAt(refusedAt, REGISTRATION_RETRY_DELAY_MS, now) <= now;
+  return activeTrip === null && isRetryDue
     ? clearRejectionsByCode(checkedState, "tripAlreadyActive")
     : checkedState;
 }

@@ -7,6 +7,7 @@ import { RefusalError, TransientError } from "../../../api/errors";
 import { getActiveTrip } from "../../../api/trips/getActiveTrip";
 import { showPushMessage } from "../notifications/notices";
 import { correctTripClocks } from "../state/clockCorrection";
+import { clearRejectionsByCode } from "../state/localTrip";
 import type { StoredState } from "../state/storedState";
 import type { AccountContext } from "../trackerDependencies";
 
@@ -17,19 +18,28 @@ function applyAnswer(
   return tripStore.applyUpdate((state) => ({ ...update(state), backoff: null }));
 }
 
+/** The server has accepted the token, so the requests that a 401 refused can be sent again. */
+function applySuccess(
+  context: AccountContext,
+  update: (state: StoredState) => StoredState,
+): Promise<void> {
+  return applyAnswer(context, (state) => clearRejectionsByCode(update(state), "unauthenticated"));
+}
+
 async function sendRequest(context: AccountContext, request: SyncRequest, signal: AbortSignal) {
   const { api, clock } = context;
   if (request.kind === "clockCheck" || request.kind === "remoteCheck") {
     const activeTrip = await getActiveTrip(api, { signal });
     const { clockOffsetMs } = clock.store.getState();
-    await applyAnswer(context, (state) =>
-      correctTripClocks(applyRemoteCheck(state, activeTrip), clockOffsetMs, clock.now()),
+    const now = clock.now();
+    await applySuccess(context, (state) =>
+      correctTripClocks(applyRemoteCheck(state, activeTrip, now), clockOffsetMs, now),
     );
     return;
   }
 
   const { trip, pushMessage } = await sendTripRequest(context, request, { signal });
-  await applyAnswer(context, (state) => applyTripResponse(state, request, trip, clock.now()));
+  await applySuccess(context, (state) => applyTripResponse(state, request, trip, clock.now()));
   if (pushMessage) await showPushMessage(context, pushMessage);
 }
 

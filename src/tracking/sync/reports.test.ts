@@ -57,6 +57,15 @@ it("sends End before a backlog", async () => {
   expect(app.network.requests[0].name).toBe("endTrip");
 });
 
+it("uploads the backlog of a trip that was ended elsewhere after it was recorded", async () => {
+  const { app, tripId, expectedTimes } = await startWithBacklog(40);
+  app.server.endTrip({ tripId, endedAt: app.now, finalReport: null });
+
+  await app.setPhoneState({ isConnected: true });
+
+  expect(app.server.listReportTimes(tripId)).toEqual(expectedTimes);
+});
+
 it("aborts a slow upload to send End, and then sends the reports", async () => {
   const { app, tripId, expectedTimes } = await startWithBacklog(20);
   app.network.holdOnce("postReports");
