@@ -70,6 +70,18 @@ describe.each([
     expect(app.getStatus().alert.etaAt).toBe(START_AT + HOUR_MS);
   });
 
+  it("registers a plan as due in one real hour if the clock was corrected before Start", async () => {
+    const app = await startTracker({ clockErrorMs });
+    app.clockErrorMs = 0;
+    await app.restartApp(OFFLINE);
+    await app.startTrip();
+    await app.runLocationTask(10 * MINUTE_MS, MINUTE_MS);
+
+    await app.setPhoneState({ isConnected: true });
+
+    expect(app.getStatus().alert.etaAt).toBe(START_AT + HOUR_MS);
+  });
+
   it("resumes reporting after the clock goes wrong during a trip", async () => {
     const app = await startTracker();
     await app.startTrip();
@@ -80,4 +92,15 @@ describe.each([
     const reportAgeMs = app.now - app.getState().activeTrip.lastReportAt;
     expect(Math.abs(reportAgeMs)).toBeLessThanOrEqual(5 * MINUTE_MS);
   });
+});
+
+it("moves a plan back when a fast clock is corrected before its offset was measured", async () => {
+  const app = await startTracker({ clockErrorMs: 2 * HOUR_MS, state: OFFLINE });
+  await app.startTrip();
+  await app.runLocationTask(10 * MINUTE_MS, MINUTE_MS);
+
+  app.clockErrorMs = 0;
+  await app.setPhoneState({ isConnected: true });
+
+  expect(app.getStatus().alert.etaAt).toBe(START_AT + HOUR_MS);
 });

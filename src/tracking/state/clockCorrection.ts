@@ -37,15 +37,29 @@ function shiftTrip(trip: LocalTrip, shiftMs: number): LocalTrip {
   };
 }
 
+function getLatestEventAt({ lastChangedAt, latestFix, pendingEndedAt }: LocalTrip): number {
+  return Math.max(lastChangedAt, latestFix?.recordedAt ?? 0, pendingEndedAt ?? 0);
+}
+
+/**
+ * The offset changed either before Start, which misdated the trip by `offsetChangeMs`, or after it,
+ * which did not. Returns both shifts, the more probable one first.
+ */
+function listCandidateShifts(offsetChangeMs: number, clockOffsetMs: number): number[] {
+  const isPhoneClockWrong = Math.abs(clockOffsetMs) > TOLERANCE_MS;
+  // After the phone's clock was corrected, the later start is right for any trip younger than the error.
+  return isPhoneClockWrong || offsetChangeMs > 0 ? [offsetChangeMs, 0] : [0, offsetChangeMs];
+}
+
 function correctTripClock(trip: LocalTrip, clockOffsetMs: number, now: number): LocalTrip {
   if (trip.unverifiedClockOffsetMs === null) return trip;
-  const shiftMs = clockOffsetMs - trip.unverifiedClockOffsetMs;
-  // If the phone's clock is right now, or the shifted start would be in the future, the clock
-  // changed after Start, and the earlier offset dated the trip correctly.
-  const wasClockWrongAtStart =
-    Math.abs(clockOffsetMs) > TOLERANCE_MS && trip.base.startedAt + shiftMs <= now + TOLERANCE_MS;
-  const correctedTrip = wasClockWrongAtStart ? shiftTrip(trip, shiftMs) : trip;
-  return { ...correctedTrip, unverifiedClockOffsetMs: null };
+  const offsetChangeMs = clockOffsetMs - trip.unverifiedClockOffsetMs;
+  const measuredShiftMs = listCandidateShifts(offsetChangeMs, clockOffsetMs).find(
+    (shiftMs) => trip.base.startedAt + shiftMs <= now + TOLERANCE_MS,
+  );
+  // Both starts are in the future if a fast clock was corrected before its offset was measured.
+  const shiftMs = measuredShiftMs ?? now - getLatestEventAt(trip);
+  return { ...shiftTrip(trip, shiftMs), unverifiedClockOffsetMs: null };
 }
 
 /**
