@@ -25,10 +25,13 @@ export function createReminderScheduler(context: AccountContext) {
     issued: IssuedReminder | undefined,
     shouldReissue: boolean,
   ): Promise<IssuedReminder | null> {
+    if (reminder.dueAt !== null && reminder.dueAt > clock.now()) {
+      // `isShown` is true here only if a clock that was ahead showed the reminder early.
+      const isUpToDate = issued?.body === reminder.body && !issued.isShown && !shouldReissue;
+      return isUpToDate ? issued : issueReminder(reminder);
+    }
     if (issued?.isShown) return issued;
     if (reminder.dueAt === null) return issueReminder(reminder);
-    if (reminder.dueAt > clock.now())
-      return issued?.body === reminder.body && !shouldReissue ? issued : issueReminder(reminder);
 
     // Its time had already passed when this ETA was set.
     if (!issued) return null;

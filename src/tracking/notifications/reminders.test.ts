@@ -43,6 +43,28 @@ it("promises no alert for an unregistered plan", async () => {
   expect(app.listPhoneLog("notification")[0].text).toContain("Your plan isn’t registered");
 });
 
+it("warns that an unregistered plan raises an alert if it is registered late", async () => {
+  const app = await startPlan({ isConnected: false });
+
+  await app.advanceTime(75 * MINUTE_MS);
+
+  expect(app.listPhoneLog("notification").at(-1).text).toContain(
+    "If it gets through after 12:15, your contacts get an overdue text at once",
+  );
+});
+
+it("schedules again the reminders that a wrong clock showed early", async () => {
+  const app = await startPlan();
+
+  app.clockErrorMs = 2 * HOUR_MS;
+  await app.setPhoneState({ isConnected: false });
+  await app.runLocationTask(MINUTE_MS, MINUTE_MS);
+  app.clockErrorMs = 0;
+  await app.runLocationTask(MINUTE_MS, MINUTE_MS);
+
+  expect(listDueMinutes(app)).toEqual([45, 60, 70, 75]);
+});
+
 it("schedules nothing for a track-only trip", async () => {
   const app = await startPlan({}, { mode: "trackOnly" });
 

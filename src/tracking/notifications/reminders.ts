@@ -1,7 +1,7 @@
 import { describeErrorCode } from "../../../api/describeError";
 import { formatTime } from "../../../domain/format/localTime";
 import { formatFirstNames } from "../../../domain/format/words";
-import { GRACE_PERIOD_MS } from "../../../domain/trip/eta";
+import { calculateAlertAt, GRACE_PERIOD_MS } from "../../../domain/trip/eta";
 import { MINUTE_MS } from "../../../domain/units";
 import type { LocalNotification } from "../../services/notificationTypes";
 import { isEndAcknowledged, isEnded, mergePendingEdits } from "../state/localTrip";
@@ -23,15 +23,21 @@ const ETA_OCCASIONS = [
 const UNSENT_END_TITLE = "The end of your trip hasn’t been sent";
 const UNSENT_END_DELAY_MS = 2 * MINUTE_MS;
 
+function describeUnregisteredPlan(trip: LocalTrip, etaAt: number, shownAt: number): string {
+  // A registration whose response was lost is active on the server.
+  if (isEnded(trip))
+    return "If your plan got through, your contacts may still be alerted. Find a signal or text them.";
+
+  const warning = "Your plan isn’t registered, so don’t count on anyone being alerted.";
+  if (shownAt < etaAt) return `${warning} Tell someone ashore.`;
+  const time = formatTime(calculateAlertAt(etaAt), shownAt);
+  return `${warning} If it gets through after ${time}, your contacts get an overdue text at once. If you’re safe, end your trip or add time.`;
+}
+
 /** Says what holds at `shownAt` if the phone hears nothing more from the server until then. */
-function describeAlert(trip: LocalTrip, shownAt: number): string {
+function describeAlert(trip: LocalTrip, etaAt: number, shownAt: number): string {
   const alert = getScheduledAlert(trip);
-  if (!alert) {
-    // A registration whose response was lost is active on the server.
-    return isEnded(trip)
-      ? "If your plan got through, your contacts may still be alerted. Find a signal or text them."
-      : "Your plan isn’t registered, so don’t count on anyone being alerted. Tell someone ashore.";
-  }
+  if (!alert) return describeUnregisteredPlan(trip, etaAt, shownAt);
 
   const names = formatFirstNames(alert.recipients) || "Your contacts";
   const isAlertDue = shownAt >= alert.alertAt;
@@ -85,7 +91,7 @@ export function listReminders(trip: LocalTrip, now: number): Reminder[] {
     id: `${base.id}/${name}`,
     tripId: base.id,
     title,
-    body: [cause, describeAlert(trip, dueAt ?? now)].filter(Boolean).join(" "),
+    body: [cause, describeAlert(trip, etaAt, dueAt ?? now)].filter(Boolean).join(" "),
     dueAt,
     hasTripActions: !isEnded(trip) && cause === undefined,
   }));
