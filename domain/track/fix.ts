@@ -16,3 +16,7 @@ const APPROXIMATE_ACCURACY_M = 200;
 export function isApproximate(fix: Pick<Fix, "accuracyM">): boolean {
   return fix.accuracyM !== null && fix.accuracyM > APPROXIMATE_ACCURACY_M;
 }
+
+export function sumAccuraciesM(first: Fix, second: Fix): number {
+  return (first.accuracyM ?? 0) + (second.accuracyM ?? 0);
+}

@@ -1,4 +1,7 @@
-import { type Fix, isApproximate } from "./fix";
+import { dropSpikes } from "./dropSpikes";
+import { dropStationaryFixes } from "./dropStationaryFixes";
+import { estimateJitterM } from "./estimateJitter";
+import { type Fix, isApproximate, sumAccuraciesM } from "./fix";
 import { calculateDistanceNm } from "../geo/geodesy";
 import type { LatLng } from "../geo/latLng";
 import { HOUR_MS, METRES_PER_NM, SECOND_MS } from "../units";
@@ -6,8 +9,9 @@ import { HOUR_MS, METRES_PER_NM, SECOND_MS } from "../units";
 const MAX_SPEED_METRES_PER_SEC = 50;
 const METRES_PER_DEGREE = 111_200;
 
-/** Exceeds GPS jitter and the usual swing at anchor. */
-const MIN_LEG_M = 45;
+/** A short leg adds jitter to the distance, and a long one cuts the corner of each tack. */
+const LEG_THRESHOLD_M = { min: 20, max: 60 };
+const LEG_TO_JITTER_RATIO = 9;
 
 /** A receiver that misdates a fix is early by a day or more, and recovers within a few fixes. */
 const MISDATED_GAP_MS = 12 * HOUR_MS;
@@ -26,10 +30,6 @@ export function isReachable(from: Fix, to: Fix): boolean {
   const upperBoundM =
     (Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon)) * METRES_PER_DEGREE;
   return upperBoundM <= rangeM || calculateDistanceNm(from, to) * METRES_PER_NM <= rangeM;
-}
-
-function sumAccuraciesM(first: Fix, second: Fix): number {
-  return (first.accuracyM ?? 0) + (second.accuracyM ?? 0);
 }
 
 function hasValidPosition(fix: Fix): boolean {
@@ -88,17 +88,25 @@ export function selectPlausibleFixes(fixes: readonly Fix[]): Fix[] {
     sortedFixes.slice(startIndex, endIndex).reverse(),
     sortedFixes.slice(0, startIndex).reverse(),
   );
-  return extendTrack(reversedTrack.reverse(), sortedFixes.slice(endIndex));
+  return dropSpikes(extendTrack(reversedTrack.reverse(), sortedFixes.slice(endIndex)));
+}
+
+function calculateLegThresholdM(fixes: readonly Fix[]): number {
+  const thresholdM = LEG_TO_JITTER_RATIO * estimateJitterM(fixes);
+  return Math.min(Math.max(thresholdM, LEG_THRESHOLD_M.min), LEG_THRESHOLD_M.max);
 }
 
 /** Returns the distance travelled, ignoring jitter and implausible fixes, in any input order. */
 export function calculateTrackDistanceNm(fixes: readonly Fix[]): number {
+  const plausibleFixes = selectPlausibleFixes(fixes.filter((fix) => !isApproximate(fix)));
+  const movingFixes = dropStationaryFixes(plausibleFixes);
+  const thresholdM = calculateLegThresholdM(movingFixes);
   let totalNm = 0;
   let legStart: Fix | undefined;
-  for (const fix of selectPlausibleFixes(fixes.filter((fix) => !isApproximate(fix)))) {
+  for (const fix of movingFixes) {
     legStart ??= fix;
     const legNm = calculateDistanceNm(legStart, fix);
-    if (legNm * METRES_PER_NM < Math.max(MIN_LEG_M, sumAccuraciesM(legStart, fix))) continue;
+    if (legNm * METRES_PER_NM < Math.max(thresholdM, sumAccuraciesM(legStart, fix))) continue;
     totalNm += legNm;
     legStart = fix;
   }

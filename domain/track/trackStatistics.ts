@@ -9,11 +9,11 @@ export function calculateAverageSpeedKn(distanceNm: number, durationMs: number):
   return durationMs > 0 ? distanceNm / (durationMs / HOUR_MS) : 0;
 }
 
-function calculateLegSpeedKn(from: Fix, to: Fix): number {
+export function calculateLegSpeedKn(from: Fix, to: Fix): number {
   return calculateAverageSpeedKn(calculateDistanceNm(from, to), to.recordedAt - from.recordedAt);
 }
 
-function isLongLeg(from: Fix, to: Fix): boolean {
+export function isLongLeg(from: Fix, to: Fix): boolean {
   return to.recordedAt - from.recordedAt >= LONG_LEG_MS;
 }
 
