@@ -13,6 +13,14 @@ it("measures a degree of latitude as 60 nm", () => {
   expect(calculateDistanceNm({ lat: 50, lon: -1 }, { lat: 51, lon: -1 })).toBeCloseTo(60, 1);
 });
 
+it("measures half a great circle between antipodes", () => {
+  const distancesNm = Array.from({ length: 90 }, (_, lat) =>
+    Math.round(calculateDistanceNm({ lat, lon: 10 }, { lat: -lat, lon: -170 })),
+  );
+
+  expect(new Set(distancesNm)).toEqual(new Set([10_807]));
+});
+
 it("sums the legs of a path", () => {
   expect(
     calculatePathNm([

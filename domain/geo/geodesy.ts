@@ -5,10 +5,13 @@ import { distance } from "@turf/distance";
 import type { LatLng } from "./latLng";
 
 const IN_NAUTICAL_MILES = { units: "nauticalmiles" } as const;
+const ANTIPODAL_DISTANCE_NM = distance([0, 0], [180, 0], IN_NAUTICAL_MILES);
 
 /** Returns the great-circle distance. */
 export function calculateDistanceNm(from: LatLng, to: LatLng): number {
-  return distance([from.lon, from.lat], [to.lon, to.lat], IN_NAUTICAL_MILES);
+  const distanceNm = distance([from.lon, from.lat], [to.lon, to.lat], IN_NAUTICAL_MILES);
+  // Rounding makes the library's haversine NaN for some antipodal pairs.
+  return Number.isNaN(distanceNm) && from.lat === -to.lat ? ANTIPODAL_DISTANCE_NM : distanceNm;
 }
 
 /** Returns the initial true bearing, from 0 up to 360. */

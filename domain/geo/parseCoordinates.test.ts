@@ -47,6 +47,25 @@ describe("parseCoordinates", () => {
     "50 degrees 45.54 minutes north, 1 degree 13.08 minutes west",
     "Latitude: 50.759 Longitude: -1.218",
     "lng=-1.218, lat=50.759",
+    "50°45.540′N – 001°13.080′W",
+    "50*45.54'N 1*13.08'W",
+    "50d45.54N 1d13.08W",
+    "50d 45m 32.4s N 1d 13m 4.8s W",
+    "50°45',54N 1°13',08W",
+    "50°45'540N 001°13'080W",
+    "50 45 540 N 1 13 080 W",
+    "50.45.540N 001.13.080W",
+    "N5045.54 W00113.08",
+    "504532.4N 0011304.8W",
+    "50.759 | -1.218",
+    "５０．７５９，-１．２１８",
+    "\u206650.759, -1.218\u2069",
+    "“50.759, -1.218”",
+    "Position: 50.759, -1.218",
+    '{"lat":50.759,"lng":-1.218}',
+    "EMERGENCY from Jo on Tern: 50.75900, -1.21800 (±8 m) at 14:32 UTC",
+    "My position at 16:32 BST: 50.75900, -1.21800. Follow my trip live: https://example.com/a",
+    "https://www.openstreetmap.org/?mlat=50.759&mlon=-1.218#map=12/50.7/-1.2",
     "geo:50.759,-1.218",
     "geo:50.759,-1.218,12;u=35",
     "geo:0,0?q=50.759,-1.218(Mother+Bank)",
@@ -70,6 +89,12 @@ describe("parseCoordinates", () => {
 
   it("reads degrees, minutes and seconds without separators", () => {
     expect(parseCoordinates("504500N 0013000W")).toEqual({ lat: 50.75, lon: -1.5 });
+  });
+
+  it("reads three digits after the minutes as thousandths, although they could be seconds", () => {
+    expect(parseCoordinates("50 45 054 N 1 13 008 W")).toEqual(
+      parseCoordinates("50 45.054 N 1 13.008 W"),
+    );
   });
 
   it("reads the southern and eastern hemispheres", () => {
@@ -108,6 +133,7 @@ describe("readCoordinates", () => {
     ["50.759 - 1.218", "unrecognised"],
     ["50.5 30 N 1.5 30 W", "unrecognised"],
     ["50.7, -1.2, 12", "unrecognised"],
+    ["From 50.75900, -1.21800 at 10:00 to 50.70000, -1.30000 at 11:00", "unrecognised"],
     ["50,76", "singleAxis"],
     ["50 45.54", "singleAxis"],
     ["50°45.540′N", "singleAxis"],
@@ -122,6 +148,7 @@ describe("readCoordinates", () => {
     ["90 01 N 1 13 W", "latitudeOutOfRange"],
     ["174.75, -36.75", "latitudeOutOfRange"],
     ["50.7, -180.1", "longitudeOutOfRange"],
+    ["https://maps.google.com/?q=50.759,1.218W", "linkWithoutPosition"],
     ["geo:0,0?q=Cowes", "linkWithoutPosition"],
     ["https://maps.app.goo.gl/a1B2c3", "linkWithoutPosition"],
     ["https://www.google.com/maps/dir/Ryde/Cowes/@50.7,-1.2,12z", "linkWithoutPosition"],

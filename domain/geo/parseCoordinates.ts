@@ -20,6 +20,10 @@ type AxisPair = [Axis, Axis];
 /** Bounds the work on pasted text. The longest Google Maps links have about 600 characters. */
 const MAX_TEXT_LENGTH = 2000;
 
+/** The output of `formatDecimalDegrees`, as it appears in the app's own texts. */
+const POSITION_IN_MESSAGE =
+  /(?::|position|\(approximate\)) (-?\d+\.\d{5}, -?\d+\.\d{5})(?= \(| at |\.(?: |$))/g;
+
 const isLatitude = ({ hemisphere }: Axis) => hemisphere === "N" || hemisphere === "S";
 const isLongitude = ({ hemisphere }: Axis) => hemisphere === "E" || hemisphere === "W";
 const hasHemisphere = ({ hemisphere }: Axis) => hemisphere !== null;
@@ -58,10 +62,17 @@ function toPosition(pair: AxisPair): CoordinatesResult {
   return { position };
 }
 
+/** Returns the position in a pasted message, or `text` itself unless it has exactly one. */
+function extractMessageCoordinates(text: string): string {
+  const [match, secondMatch] = [...text.matchAll(POSITION_IN_MESSAGE)];
+  return secondMatch ? text : (match?.[1] ?? text);
+}
+
 /** Like `parseCoordinates`, but a failure names its cause. */
 export function readCoordinates(text: string): CoordinatesResult {
   if (text.length > MAX_TEXT_LENGTH) return { error: "unrecognised" };
-  const coordinatesText = isLink(text) ? extractLinkCoordinates(text) : text;
+  const excerpt = extractMessageCoordinates(text);
+  const coordinatesText = isLink(excerpt) ? extractLinkCoordinates(excerpt) : excerpt;
   if (coordinatesText === null) return { error: "linkWithoutPosition" };
 
   const normalisedText = normaliseNotation(coordinatesText);

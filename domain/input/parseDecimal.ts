@@ -8,6 +8,6 @@ const DECIMAL = /^[+-]?(\d{1,15}(\.\d*)?|\.\d+)$/;
 export function parseDecimal(text: string): number | null {
   const typed = normaliseNumericText(text).replace("−", "-");
   if (AMBIGUOUS_COMMA.test(typed)) return null;
-  const decimal = typed.replace(/[,٫，．]/, ".");
+  const decimal = typed.replace(/[,٫，．。·]/, ".");
   return DECIMAL.test(decimal) ? Number(decimal) : null;
 }

@@ -54,6 +54,9 @@ it("parses the output of formatPhoneNumber back to the same number", () => {
 it.each([
   ["020 7946 0018", "NOT_MOBILE"],
   ["+33 1 99 00 12 34", "NOT_MOBILE"],
+  ["070 1234 5678", "NOT_MOBILE"],
+  ["076 0012 3456", "NOT_MOBILE"],
+  ["+353 818 123456", "NOT_MOBILE"],
   ["07700 90012", "TOO_SHORT"],
   ["07700 9001234", "TOO_LONG"],
   ["07700 900123 / 07700 900456", "TOO_LONG"],
@@ -62,6 +65,10 @@ it.each([
   ["+999 7700 900123", "INVALID_COUNTRY"],
 ])("rejects %j with %s", (text, expectedError) => {
   expect(validateMobileNumber(text, "GB")).toEqual({ error: expectedError });
+});
+
+it("accepts an Isle of Man mobile number, which is in the British pager range", () => {
+  expect(parseMobileNumber("07624 123456", "GB")).toBe("+447624123456");
 });
 
 it("returns null for a national number when the default country is unknown", () => {

@@ -7,12 +7,17 @@ import {
   type PhoneNumberResult,
 } from "./parsePhoneNumber";
 
+/** Ranges that begin like a mobile number, but belong to pagers, call forwarding or service lines. */
+const NON_MOBILE_PREFIXES = ["+4470", "+4476", "+35381", "+4913", "+4918", "+4919"];
+
 /**
  * The metadata lists only the mobile ranges that were allocated when it was built. A number outside
  * them passes if it has the first digit and the length of its country's example mobile number.
  */
 function getMobileError(phoneNumber: PhoneNumber): PhoneNumberError | null {
   if (phoneNumber.isValid()) return null;
+  if (NON_MOBILE_PREFIXES.some((prefix) => phoneNumber.number.startsWith(prefix)))
+    return "NOT_MOBILE";
 
   const { nationalNumber } = phoneNumber;
   const [country] = phoneNumber.getPossibleCountries();
