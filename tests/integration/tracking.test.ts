@@ -131,7 +131,9 @@ it("revokes the link of a trip that ended offline before a restart and a new tri
   await app.startPlan();
 
   const response = await fetch(buildFollowerUrl(server.functionsUrl, shareToken));
-  expect(await response.text()).toContain("Trip ended");
+  const html = await response.text();
+  expect(html).toContain("Trip ended");
+  expect(html).not.toMatch(/50\.7\d\d|50°/);
   expect(app.getStatus().kind).toBe("monitored");
 });
 

@@ -62,6 +62,16 @@ describe("sampling", () => {
     expect(await app.listElapsedTimes(SECOND_MS)).toEqual([0, 15, 30, 45]);
   });
 
+  it("keeps reporting at anchor, and the reports add no distance", async () => {
+    const app = await startRecording(0);
+
+    for (let index = 1; index <= 240; index++)
+      await app.deliverFixAfter(15 * SECOND_MS, { lat: 50.785 + 0.0003 * Math.sin(index / 5) });
+
+    expect(app.getState().activeTrip.lastReportAt).toBe(START_AT + HOUR_MS);
+    expect(calculateTrackDistanceNm(await app.readTrack())).toBe(0);
+  });
+
   it("records after 25 m in continuous mode, before 15 s have passed", async () => {
     const app = await startRecording(0);
 
@@ -97,6 +107,18 @@ describe("validation", () => {
     await app.deliverFixAfter(15 * SECOND_MS);
 
     expect(await app.listElapsedTimes(SECOND_MS)).toEqual([0, 30]);
+  });
+
+  it("shows a valid fix as the latest after one that is stamped 3 h ahead", async () => {
+    const app = await startRecording(0);
+
+    await app.deliverFixAfter(15 * SECOND_MS, { recordedAt: START_AT + 3 * HOUR_MS });
+    await app.deliverFixAfter(15 * SECOND_MS);
+
+    expect(app.getState().activeTrip).toMatchObject({
+      trip: { latestFix: buildFix(app.now) },
+      lastReportAt: app.now,
+    });
   });
 
   it("records a position on the Greenwich meridian", async () => {

@@ -193,6 +193,14 @@ describe("72 h offline in continuous mode", () => {
     expect(sizes.reduce((total, size) => total + size)).toBeLessThan(2 * MEGABYTE);
   });
 
+  it("is uploaded in full after a restart", async () => {
+    const app = await startPassage(28_800);
+
+    await app.restartApp({ isConnected: true });
+
+    expect(app.server.listReportTimes(app.getState().activeTrip.trip.id)).toHaveLength(28_800);
+  });
+
   it("writes no more for each fix than it did after 7 h", async () => {
     const earlyBytes = await measureBytesWritten(await startPassage(2880));
 
