@@ -1,34 +1,31 @@
 import { StatusBar } from "expo-status-bar";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { RootView } from "./src/components/common/RootView";
 import { CrashBoundary } from "./src/components/emergency/CrashBoundary";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import type { AppServices } from "./src/services/appServices";
 import { ServicesContext } from "./src/store/ServicesContext";
-import { createThemedStyles } from "./src/theme/useTheme";
+import { ThemeProvider } from "./src/theme/ThemeProvider";
 
 type Props = { services: AppServices };
 
 export function App({ services }: Props) {
-  const styles = useStyles();
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
-            <StatusBar style="auto" />
-            <CrashBoundary>
-              <RootNavigator />
-            </CrashBoundary>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <ThemeProvider>
+        <RootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <StatusBar style="auto" />
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </RootView>
+      </ThemeProvider>
     </ServicesContext>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  root: { flex: 1, backgroundColor: colors.background },
-}));

@@ -32,7 +32,7 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export const serverErrorSchema = z.object({
+const serverErrorSchema = z.object({
   // A string, not an enum, so that an installed app can parse a code that a later server adds.
   code: z.string(),
   message: z.string(),

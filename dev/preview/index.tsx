@@ -9,6 +9,7 @@ import { TextInput } from "react-native";
 import { createAuthService } from "../../api/auth/authService";
 import { App } from "../../App";
 import { createAppServices } from "../../src/services/appServices";
+import { ThemeProvider } from "../../src/theme/ThemeProvider";
 import { createEmulatorAuth } from "../emulatorAuth";
 import { createSimulator } from "../simulator";
 import { BrowserTimePicker } from "./BrowserTimePicker";
@@ -37,7 +38,9 @@ async function startPreview() {
   registerRootComponent(() => (
     <>
       <App services={services} />
-      <SimulatedDialog store={simulator.phone.store} />
+      <ThemeProvider>
+        <SimulatedDialog store={simulator.phone.store} />
+      </ThemeProvider>
     </>
   ));
 

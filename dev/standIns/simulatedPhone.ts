@@ -24,8 +24,6 @@ export type PhoneOptions = {
   httpAdapter?: AxiosAdapter;
 };
 
-export type SimulatedPhone = ReturnType<typeof createSimulatedPhone>;
-
 const renderNothing = () => null;
 const HEADLESS_COMPONENTS = {
   MapView: renderNothing,

@@ -58,6 +58,11 @@ function getVesselNoun(type: VesselType): string {
   return VESSEL_TYPE_LABELS[type].toLowerCase();
 }
 
+/** Example: `Sailing boat · 7.5 m · White`. */
+export function summariseVessel({ type, lengthM, hullColour }: Vessel): string {
+  return `${VESSEL_TYPE_LABELS[type]} · ${lengthM} m · ${hullColour}`;
+}
+
 /** Example: `white 7.5 metre sailing boat`. */
 export function describeVessel({ hullColour, lengthM, type }: Vessel): string {
   return `${hullColour.toLowerCase()} ${lengthM} metre ${getVesselNoun(type)}`;

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import type { PastTrip } from "./pastTrip";
 import { calculateDistanceNm } from "../geo/geodesy";
 import type { LatLng } from "../geo/latLng";
+import { groupBy } from "../groupBy";
 import type { Route } from "../trip/sailPlan";
 import type { SailPlanTrip } from "../trip/trip";
 
@@ -27,15 +28,12 @@ export type MonthSection = { key: string; distanceNm: number; data: PastTrip[] }
 
 /** Keeps the order of `trips`. A section's `key` is its month, such as `June 2027`. */
 export function groupTripsByMonth(trips: PastTrip[]): MonthSection[] {
-  const sections = new Map<string, MonthSection>();
-  for (const pastTrip of trips) {
-    const key = format(pastTrip.trip.startedAt, "MMMM yyyy");
-    const section = sections.get(key) ?? { key, distanceNm: 0, data: [] };
-    section.distanceNm += pastTrip.summary.distanceNm;
-    section.data.push(pastTrip);
-    sections.set(key, section);
-  }
-  return [...sections.values()];
+  const tripsByMonth = groupBy(trips, ({ trip }) => format(trip.startedAt, "MMMM yyyy"));
+  return [...tripsByMonth].map(([key, data]) => ({
+    key,
+    distanceNm: data.reduce((totalNm, { summary }) => totalNm + summary.distanceNm, 0),
+    data,
+  }));
 }
 
 function isSamePoint(first: LatLng | null, second: LatLng | null): boolean {

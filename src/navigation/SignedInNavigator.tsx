@@ -11,6 +11,9 @@ import { useTripNotifications } from "../hooks/trip/useTripNotifications";
 import { AccountLoadingScreen } from "../screens/auth/AccountLoadingScreen";
 import { CompleteRegistrationScreen } from "../screens/auth/CompleteRegistrationScreen";
 
+// From iOS 26 a swipe anywhere goes back by default, which would compete with a map or a slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function SignedInNavigator() {
   const { data: account } = useAccountQuery();
   const hasActiveTrip = useTrackerState((state) => state.activeTrip !== null);
@@ -22,7 +25,7 @@ export function SignedInNavigator() {
   const canUseTabs = account?.profile?.registrationComplete || hasActiveTrip;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {/* One route for both, so that Back has a target when registration changes under an open screen. */}
       <Stack.Screen
         name="Tabs"

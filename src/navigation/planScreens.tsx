@@ -9,12 +9,7 @@ import { TrackOnlyScreen } from "../screens/plan/TrackOnlyScreen";
 export const planScreens = (
   <Stack.Group>
     <Stack.Screen name="PlanDetails" component={PlanDetailsScreen} />
-    <Stack.Screen
-      name="PlanRoute"
-      component={PlanRouteScreen}
-      // From iOS 26 a swipe anywhere goes back by default, which would compete with panning the map.
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    <Stack.Screen name="PlanRoute" component={PlanRouteScreen} />
     <Stack.Screen name="PlanEta" component={PlanEtaScreen} />
     <Stack.Screen name="PlanChecklist" component={PlanChecklistScreen} />
     <Stack.Screen name="PlanSummary" component={PlanSummaryScreen} />

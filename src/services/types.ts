@@ -31,20 +31,20 @@ export type NetworkService = {
   httpAdapter: HttpAdapter;
 };
 
-export type SmsService = {
+type SmsService = {
   /** Settles when the composer closes, and rejects if it cannot open. Android gives `unknown`. */
   openComposer(phoneNumbers: string[], text: string): Promise<"sent" | "cancelled" | "unknown">;
 };
 
-export type LinkingService = {
+type LinkingService = {
   openUrl(url: string): Promise<void>;
   openSettings(): Promise<void>;
   dialNumber(phoneNumber: string): Promise<void>;
 };
 
-export type HapticsService = { playFeedback(kind: "selection" | "success" | "warning"): void };
+type HapticsService = { playFeedback(kind: "selection" | "success" | "warning"): void };
 
-export type BatteryService = {
+type BatteryService = {
   /** Null when the OS does not know. */
   getLevelPercent(): Promise<number | null>;
   /** True on Android unless the user exempted the app from battery optimisation. */
@@ -70,7 +70,7 @@ export type DialogService = {
   showMessage(title: string, message: string): Promise<void>;
 };
 
-export type StoreReviewService = {
+type StoreReviewService = {
   /** Shows the OS's in-app stars if the OS agrees to. Not for a button. */
   requestReview(): Promise<void>;
   openStorePage(): Promise<void>;

@@ -1,10 +1,11 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { use } from "react";
+import { StyleSheet } from "react-native";
 
 import { type Colors, darkColors, lightColors } from "./colors";
+import { ThemeContext } from "./ThemeProvider";
 
 export function useTheme(): { colors: Colors; isDark: boolean } {
-  const isDark = useColorScheme() === "dark";
-  return { colors: isDark ? darkColors : lightColors, isDark };
+  return use(ThemeContext);
 }
 
 /** Creates a style sheet for each theme once, and returns the hook that selects the current one. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
 import { useAnnouncement } from "../../hooks/common/useAnnouncement";
-import { useOpenLink } from "../../hooks/profile/useOpenLink";
+import { useOpenLink } from "../../hooks/common/useOpenLink";
 import { useServices } from "../../store/ServicesContext";
 import { spacing } from "../../theme/metrics";
 import { AppText } from "../common/AppText";

@@ -14,7 +14,7 @@ type Props<Value> = {
 };
 
 /** A single choice among short options that wrap. */
-export function ChipGroup<Value>({ label, options, value, onChange }: Props<Value>) {
+export function ChipGroup<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -22,7 +22,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: Props<Valu
         const isSelected = option.value === value;
         return (
           <Touchable
-            key={option.label}
+            key={option.value}
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
@@ -32,7 +32,11 @@ export function ChipGroup<Value>({ label, options, value, onChange }: Props<Valu
             {option.icon && (
               <Icon name={option.icon} size={18} color={isSelected ? "onPrimary" : "primary"} />
             )}
-            <AppText variant="secondaryStrong" color={isSelected ? "onPrimary" : "text"}>
+            <AppText
+              variant="secondaryStrong"
+              color={isSelected ? "onPrimary" : "text"}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -45,6 +49,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: Props<Valu
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   chip: {
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     flexDirection: "row",
@@ -55,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

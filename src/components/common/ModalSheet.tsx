@@ -5,8 +5,8 @@ import {
 } from "@gorhom/bottom-sheet";
 import { Portal, PortalProvider } from "@gorhom/portal";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -37,6 +37,8 @@ export function ModalSheet({ title, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useBackButton(onClose);
+  // The sheet moves only for its own inputs, so the screen's keyboard would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
   if (!isFocused) return null;
 
   return (

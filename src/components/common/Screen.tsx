@@ -3,6 +3,7 @@ import { type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FooterGradient } from "./FooterGradient";
 import { ScreenFrame } from "./ScreenFrame";
 import { spacing } from "../../theme/metrics";
 import { createThemedStyles } from "../../theme/useTheme";
@@ -41,6 +42,7 @@ export function Screen({ header, footer, refreshControl, scrollRef, children }: 
             style={styles.footer}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
+            <FooterGradient color="background" height={spacing.xl} />
             {footer}
           </View>
         </KeyboardStickyView>

@@ -12,8 +12,8 @@ type Props = { track: TripTrack; progress: SharedValue<number> };
 const FRAME_PERIOD_MS = 16;
 
 /**
- * The only component that renders on each frame of a replay. Google's iOS marker has no animated
- * props or commands, so it can be moved only through its position prop.
+ * The only component that renders on each frame of a replay. The marker moves through its position
+ * prop, which Google's map supports on both platforms, unlike Reanimated's animated props.
  */
 export function ReplayBoat({ track: { fixes, line }, progress }: Props) {
   const sampledProgress = useSampledValue(progress, FRAME_PERIOD_MS);

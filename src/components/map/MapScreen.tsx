@@ -8,6 +8,7 @@ import type { MapViewProps } from "../../services/componentTypes";
 import { useServices } from "../../store/ServicesContext";
 import { sizes, spacing } from "../../theme/metrics";
 import { createThemedStyles } from "../../theme/useTheme";
+import { FooterGradient } from "../common/FooterGradient";
 import { Sheet } from "../common/Sheet";
 
 type Props = {
@@ -72,6 +73,7 @@ export function MapScreen({ map, layers, controls, footer, snapPoints, children 
             style={styles.footerContent}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
+            <FooterGradient color="surface" height={spacing.sm} />
             {footer}
           </View>
         )}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { type Vessel, VESSEL_TYPE_LABELS } from "../../../domain/account/vessel";
+import { type Vessel, summariseVessel } from "../../../domain/account/vessel";
 import { ChoiceRow } from "../common/ChoiceRow";
 import { ListCard } from "../common/ListCard";
 
@@ -15,7 +15,7 @@ export function VesselPicker({ vessels, vesselId, onChange }: Props) {
             key={vessel.id}
             role="radio"
             title={vessel.name}
-            subtitle={`${VESSEL_TYPE_LABELS[vessel.type]} · ${vessel.lengthM} m · ${vessel.hullColour}`}
+            subtitle={summariseVessel(vessel)}
             isChecked={vessel.id === vesselId}
             onPress={() => vessel.id !== vesselId && onChange(vessel)}
           />

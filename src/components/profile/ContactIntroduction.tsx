@@ -5,7 +5,7 @@ import type { Contact } from "../../../domain/account/account";
 import { buildContactIntroduction } from "../../../domain/account/contactIntroduction";
 import { getFirstName } from "../../../domain/format/words";
 import { useAccount } from "../../hooks/account/useAccount";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
 import { radii, spacing } from "../../theme/metrics";
 import { createThemedStyles } from "../../theme/useTheme";

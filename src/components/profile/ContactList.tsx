@@ -24,7 +24,7 @@ export function ContactList({ contacts }: Props) {
     <>
       <AppText color="textMuted">
         Everyone here gets a text if a planned trip hasn’t ended {GRACE_PERIOD_MS / MINUTE_MS}{" "}
-        minutes after its ETA. Choose people who stay ashore.
+        minutes after its ETA. Choose people who stay ashore. Tap a name to change it.
       </AppText>
       <ListCard>
         {contacts.map(({ id, name, mobile }, index) => (

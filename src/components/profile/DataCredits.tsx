@@ -1,5 +1,5 @@
 import { Section } from "./Section";
-import { useOpenLink } from "../../hooks/profile/useOpenLink";
+import { useOpenLink } from "../../hooks/common/useOpenLink";
 import { ListCard } from "../common/ListCard";
 import { ListRow } from "../common/ListRow";
 

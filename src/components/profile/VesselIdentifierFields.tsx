@@ -1,7 +1,7 @@
 import { Section } from "./Section";
 import { getBeaconRegisterUrl } from "../../../domain/country";
 import { useAccountCountry } from "../../hooks/account/useAccountCountry";
-import { useOpenLink } from "../../hooks/profile/useOpenLink";
+import { useOpenLink } from "../../hooks/common/useOpenLink";
 import type { VesselForm } from "../../hooks/profile/useVesselEditor";
 import { FormTextField } from "../common/FormTextField";
 import { getDoneKeyProps, getNextKeyProps } from "../common/inputProps";

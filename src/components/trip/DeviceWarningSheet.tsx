@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { DeviceWarning, Remedy } from "./deviceWarnings";
 import type { Trip } from "../../../domain/trip/trip";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useContactText } from "../../hooks/trip/useContactText";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
 import { useLocationRemedies } from "../../hooks/trip/useLocationRemedies";
 import { useServices } from "../../store/ServicesContext";
 import { sizes, spacing } from "../../theme/metrics";

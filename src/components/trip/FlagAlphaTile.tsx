@@ -1,6 +1,6 @@
 import { ActionTile } from "./ActionTile";
 import { FlagAlphaIcon } from "./FlagAlphaIcon";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
 
 type Props = { isRaised: boolean };

@@ -1,5 +1,5 @@
 import type { IntervalSec } from "../../../domain/trip/interval";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
 import { AppText } from "../common/AppText";
 import { IntervalPicker } from "../common/IntervalPicker";

@@ -7,7 +7,7 @@ import { IntervalSheet } from "./IntervalSheet";
 import { buildLiveLinkText } from "../../../domain/messages/contactTexts";
 import { formatInterval } from "../../../domain/trip/interval";
 import type { Trip } from "../../../domain/trip/trip";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
 import { spacing } from "../../theme/metrics";
 import { Icon } from "../common/Icon";

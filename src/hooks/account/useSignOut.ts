@@ -1,6 +1,6 @@
 import { describeSignOut, getTripBlocker } from "./tripGuards";
 import { useServices } from "../../store/ServicesContext";
-import { useGuardedAction } from "../trip/useGuardedAction";
+import { useGuardedAction } from "../common/useGuardedAction";
 
 export function useSignOut(): () => Promise<void> {
   const { dialogs, session, tracker } = useServices();

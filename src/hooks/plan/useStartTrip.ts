@@ -7,8 +7,8 @@ import { INITIAL_PLAN_DRAFT_STATE } from "../../store/planDraft";
 import { useServices } from "../../store/ServicesContext";
 import { useUserStores } from "../../store/UserStoresContext";
 import type { TripStart } from "../../tracking/trackerTypes";
+import { useGuardedAction } from "../common/useGuardedAction";
 import { useNearbyLookup } from "../nearby/useNearbyLookup";
-import { useGuardedAction } from "../trip/useGuardedAction";
 
 /** `errorMessage` is user-facing. */
 export type TripStartResult = TripStart | { errorMessage: string };

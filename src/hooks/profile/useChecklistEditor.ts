@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useCloseScreen } from "./useCloseScreen";
-import { useDiscardGuard } from "./useDiscardGuard";
 import { saveChecklist } from "../../../api/checklist/saveChecklist";
 import type { ChecklistItem } from "../../../domain/account/account";
 import { checklistItemFormSchema } from "../../../domain/account/forms/checklistItemForm";
@@ -11,6 +10,7 @@ import { STARTER_CHECKLIST } from "../../../domain/account/starterChecklist";
 import { useServices } from "../../store/ServicesContext";
 import { useAccount } from "../account/useAccount";
 import { useAccountMutation } from "../account/useAccountMutation";
+import { useDiscardGuard } from "../common/useDiscardGuard";
 
 export function useChecklistEditor() {
   const { platform } = useServices();

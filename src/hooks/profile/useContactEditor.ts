@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useCloseScreen } from "./useCloseScreen";
-import { useDiscardGuard } from "./useDiscardGuard";
 import { useRecordDeletion } from "./useRecordDeletion";
 import { deleteContact } from "../../../api/contacts/deleteContact";
 import { saveContact } from "../../../api/contacts/saveContact";
@@ -17,6 +16,7 @@ import { useServices } from "../../store/ServicesContext";
 import { useAccount } from "../account/useAccount";
 import { useAccountCountry } from "../account/useAccountCountry";
 import { useAccountMutation } from "../account/useAccountMutation";
+import { useDiscardGuard } from "../common/useDiscardGuard";
 
 export function useContactEditor(contactId: string | undefined) {
   const { platform } = useServices();

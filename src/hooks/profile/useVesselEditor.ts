@@ -3,7 +3,6 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useCloseScreen } from "./useCloseScreen";
-import { useDiscardGuard } from "./useDiscardGuard";
 import { useRecordDeletion } from "./useRecordDeletion";
 import { deleteVessel } from "../../../api/vessels/deleteVessel";
 import { saveVessel } from "../../../api/vessels/saveVessel";
@@ -13,6 +12,7 @@ import type { Vessel } from "../../../domain/account/vessel";
 import { useServices } from "../../store/ServicesContext";
 import { useAccount } from "../account/useAccount";
 import { useAccountMutation } from "../account/useAccountMutation";
+import { useDiscardGuard } from "../common/useDiscardGuard";
 
 export type VesselForm = ReturnType<typeof useVesselEditor>["form"];
 

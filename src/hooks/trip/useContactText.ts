@@ -1,8 +1,8 @@
 import { useContacts } from "./useContacts";
-import { useGuardedAction } from "./useGuardedAction";
 import { buildContactText, type ContactTextKind } from "../../../domain/messages/contactTexts";
 import type { Trip } from "../../../domain/trip/trip";
 import { useServices } from "../../store/ServicesContext";
+import { useGuardedAction } from "../common/useGuardedAction";
 
 /** Prepares texts about `trip` that the skipper sends from the phone's own composer. */
 export function useContactText(trip: Trip) {

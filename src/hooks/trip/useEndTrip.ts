@@ -1,6 +1,10 @@
-import { useGuardedAction } from "./useGuardedAction";
 import type { Trip } from "../../../domain/trip/trip";
 import { useServices } from "../../store/ServicesContext";
+import { useGuardedAction } from "../common/useGuardedAction";
+
+const FAILURE_TITLE = "The trip has not ended";
+const UNSAVED_END_MESSAGE =
+  "Your phone’s storage may be full. Free some space and try again, or end the trip on the Shoreward website.";
 
 function describeEndEffect(trip: Trip): string {
   if (trip.mode === "trackOnly") return "Tracking stops and your live link closes.";
@@ -24,7 +28,9 @@ export function useEndTrip({ isRemote = false } = {}) {
     });
     if (!isConfirmed) return false;
 
-    return runAction("The trip has not ended", isRemote ? tracker.endRemoteTrip : tracker.endTrip);
+    return isRemote
+      ? runAction(FAILURE_TITLE, tracker.endRemoteTrip)
+      : runAction(FAILURE_TITLE, tracker.endTrip, UNSAVED_END_MESSAGE);
   }
 
   return confirmEnd;

@@ -1,5 +1,5 @@
-import { useGuardedAction } from "./useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
+import { useGuardedAction } from "../common/useGuardedAction";
 
 /** Returns the buttons that lead to location access. */
 export function useLocationRemedies() {

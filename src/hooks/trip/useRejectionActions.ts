@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useGuardedAction } from "./useGuardedAction";
 import { useRemoteTripActions } from "./useRemoteTripActions";
 import { useServices } from "../../store/ServicesContext";
 import type { TrackedTrip } from "../../tracking/trackerTypes";
+import { useGuardedAction } from "../common/useGuardedAction";
 
 /** Returns the remedies for the request that the server refused, or none if it refused nothing. */
 export function useRejectionActions({ trip, status }: TrackedTrip) {

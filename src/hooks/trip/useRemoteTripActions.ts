@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useEndTrip } from "./useEndTrip";
-import { useGuardedAction } from "./useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
+import { useGuardedAction } from "../common/useGuardedAction";
 import { useTrackerState } from "../common/useTrackerState";
 
 /** Returns the offers for a trip that is active on the server but not on this phone, if there is one. */

@@ -19,7 +19,7 @@ import { Screen } from "../../components/common/Screen";
 import { ScreenHeader } from "../../components/common/ScreenHeader";
 import { SubmitButton } from "../../components/common/SubmitButton";
 import { useRegistration } from "../../hooks/auth/useRegistration";
-import { useDiscardGuard } from "../../hooks/profile/useDiscardGuard";
+import { useDiscardGuard } from "../../hooks/common/useDiscardGuard";
 import { useServices } from "../../store/ServicesContext";
 
 export function RegisterScreen() {

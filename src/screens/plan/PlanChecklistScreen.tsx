@@ -33,7 +33,9 @@ export function PlanChecklistScreen({ navigation }: ScreenProps<"PlanChecklist">
     <Screen
       header={
         <ScreenHeader
-          trailing={<IconButton icon="pencil" label="Edit checklist" onPress={handleEditPress} />}
+          trailing={
+            <IconButton icon="create-outline" label="Edit checklist" onPress={handleEditPress} />
+          }
         />
       }
       footer={<StepFooter />}

@@ -47,7 +47,7 @@ export function PlanEtaScreen() {
           <IconButton
             variant="tinted"
             color="primary"
-            icon="pencil"
+            icon="create-outline"
             label="Set your own ETA"
             isDisabled={!schedule}
             onPress={() => setIsOverrideOpen(true)}

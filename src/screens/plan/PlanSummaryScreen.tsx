@@ -73,7 +73,7 @@ export function PlanSummaryScreen({ navigation }: ScreenProps<"PlanSummary">) {
             <IconButton
               variant="tinted"
               color="primary"
-              icon="pencil"
+              icon="create-outline"
               label="Change departure, speed or ETA"
               onPress={() => navigation.navigate("PlanEta")}
             />

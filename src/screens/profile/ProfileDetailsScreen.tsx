@@ -21,8 +21,8 @@ import { getPendingAssistanceNumber } from "../../hooks/account/pendingAccountVa
 import { useAccount } from "../../hooks/account/useAccount";
 import { useAccountCountry } from "../../hooks/account/useAccountCountry";
 import { useAccountMutation } from "../../hooks/account/useAccountMutation";
+import { useDiscardGuard } from "../../hooks/common/useDiscardGuard";
 import { useCloseScreen } from "../../hooks/profile/useCloseScreen";
-import { useDiscardGuard } from "../../hooks/profile/useDiscardGuard";
 import { useServices } from "../../store/ServicesContext";
 
 export function ProfileDetailsScreen() {

@@ -12,8 +12,8 @@ import { AccountActions } from "../../components/profile/AccountActions";
 import { AccountLinks } from "../../components/profile/AccountLinks";
 import { useAccountQuery } from "../../hooks/account/useAccount";
 import { useAccountRefresh } from "../../hooks/account/useAccountRefresh";
+import { useGuardedAction } from "../../hooks/common/useGuardedAction";
 import { useSession } from "../../hooks/common/useSession";
-import { useGuardedAction } from "../../hooks/trip/useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
 
 export function ProfileScreen() {

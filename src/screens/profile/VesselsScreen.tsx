@@ -1,5 +1,5 @@
 import { describeErrorCode } from "../../../api/describeError";
-import { VESSEL_TYPE_LABELS } from "../../../domain/account/vessel";
+import { summariseVessel } from "../../../domain/account/vessel";
 import { LIMITS } from "../../../domain/limits";
 import { Button } from "../../components/common/Button";
 import { EmptyState } from "../../components/common/EmptyState";
@@ -41,13 +41,13 @@ export function VesselsScreen({ navigation }: ScreenProps<"Vessels">) {
         />
       ) : (
         <ListCard>
-          {vessels.map(({ id, name, type, lengthM, hullColour }) => (
+          {vessels.map((vessel) => (
             <ListRow
-              key={id}
+              key={vessel.id}
               icon="boat"
-              title={name}
-              subtitle={`${VESSEL_TYPE_LABELS[type]} · ${lengthM} m · ${hullColour}`}
-              onPress={() => navigation.navigate("VesselEdit", { vesselId: id })}
+              title={vessel.name}
+              subtitle={summariseVessel(vessel)}
+              onPress={() => navigation.navigate("VesselEdit", { vesselId: vessel.id })}
             />
           ))}
         </ListCard>

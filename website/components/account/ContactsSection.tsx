@@ -4,6 +4,7 @@ import type { EditorTarget } from "./AccountEditor";
 import { reorderContacts } from "../../../api/contacts/reorderContacts";
 import { describeErrorCode } from "../../../api/describeError";
 import type { Contact } from "../../../domain/account/account";
+import { moveItem } from "../../../domain/account/moveItem";
 import { formatPhoneNumber } from "../../../domain/input/formatPhoneNumber";
 import { LIMITS } from "../../../domain/limits";
 import { useAccountMutation } from "../../hooks/useAccount";
@@ -18,13 +19,7 @@ type Props = { contacts: Contact[]; onEdit(target: EditorTarget): void };
 
 export function ContactsSection({ contacts, onEdit }: Props) {
   const reorder = useAccountMutation(reorderContacts);
-
-  function handleMoveUp(index: number) {
-    const ids = contacts.map(({ id }) => id);
-    const movedIds = ids.splice(index, 1);
-    ids.splice(index - 1, 0, ...movedIds);
-    reorder.mutate(ids);
-  }
+  const contactIds = contacts.map(({ id }) => id);
 
   return (
     <Section title="Emergency contacts">
@@ -46,7 +41,7 @@ export function ContactsSection({ contacts, onEdit }: Props) {
                 icon={arrowUp}
                 label={`Move ${contact.name} up`}
                 isDisabled={index === 0 || reorder.isPending}
-                onClick={() => handleMoveUp(index)}
+                onClick={() => reorder.mutate(moveItem(contactIds, contact.id, -1))}
               />
             )}
             <IconButton

@@ -1,5 +1,5 @@
+import { useGuardedAction } from "./useGuardedAction";
 import { useServices } from "../../store/ServicesContext";
-import { useGuardedAction } from "../trip/useGuardedAction";
 
 export function useOpenLink(): (url: string) => void {
   const { linking } = useServices();

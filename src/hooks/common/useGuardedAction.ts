@@ -5,18 +5,22 @@ import { useServices } from "../../store/ServicesContext";
 
 /**
  * Returns a function that runs `action` and resolves to whether it succeeded. A failure is reported
- * and shown in a system alert.
+ * and shown in a system alert, with `failureMessage` or else the error's description.
  */
 export function useGuardedAction() {
   const { crashReports, dialogs } = useServices();
   return useCallback(
-    async (failureTitle: string, action: () => Promise<unknown>): Promise<boolean> => {
+    async (
+      failureTitle: string,
+      action: () => Promise<unknown>,
+      failureMessage?: string,
+    ): Promise<boolean> => {
       try {
         await action();
         return true;
       } catch (error) {
         crashReports.captureError(error);
-        await dialogs.showMessage(failureTitle, describeError(error));
+        await dialogs.showMessage(failureTitle, failureMessage ?? describeError(error));
         return false;
       }
     },
