@@ -44,11 +44,11 @@ function defineNodeProject(displayName, testMatch) {
   };
 }
 
-function defineAppProject(displayName, platform, testMatch) {
+function defineAppProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...commonProject,
-    displayName,
+    displayName: platform,
     testMatch,
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver",
@@ -76,11 +76,10 @@ module.exports = {
     defineNodeProject("unit", [
       "<rootDir>/{api,domain,functions,scripts,src,website}/**/*.test.ts",
     ]),
-    defineAppProject("ios", "ios", APP_TESTS),
-    defineAppProject("android", "android", APP_TESTS),
+    defineAppProject("android", APP_TESTS),
     // Each file has its own Firestore project and runs the functions in its own process.
     defineNodeProject("integration", ["<rootDir>/tests/{integration,rules}/**/*.test.ts"]),
-    // These share the Functions emulator and its clock, so they run in band.
-    defineAppProject("acceptance", "ios", ["<rootDir>/tests/{acceptance,screens}/**/*.test.tsx"]),
+    // The files under tests/ share the Functions emulator and its clock, so this project runs in band.
+    defineAppProject("ios", [...APP_TESTS, "<rootDir>/tests/{acceptance,screens}/**/*.test.tsx"]),
   ],
 };

@@ -23,10 +23,7 @@ async function expectTextAfterPoll(page, text) {
   }).toPass({ timeout: 30_000 });
 }
 
-test("check 10: a follower sees the position update, and then Trip ended", async ({
-  page,
-  context,
-}) => {
+test("an open page follows the app's trip, and then says Trip ended", async ({ page, context }) => {
   await openSignedInApp(page, { skipper });
   await page.getByRole("button", { name: /^Track only/ }).click();
   await pressButton(page, "Start tracking");

@@ -5,7 +5,7 @@ import { createSkipper, createUniqueLogin } from "../../dev/seed/createSkipper";
 import { HOUR_MS } from "../../domain/units";
 import { captureScreen } from "../support/captureScreen";
 import { LONGEST_NAME, saveLongestNames } from "../support/longestNames";
-import { registerOverdueTrip, registerServerTrip } from "../support/serverTrips";
+import { endActiveTrip, registerOverdueTrip, registerServerTrip } from "../support/serverTrips";
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -43,7 +43,7 @@ test("follower page: a sail plan from start to end", async ({ page, context }) =
   await page.getByText("Approximate").waitFor();
   await captureScreen(page, "follower/trip-approximate");
 
-  await trip.end();
+  await endActiveTrip(skipper);
   await page.reload();
   await captureScreen(page, "follower/message-ended");
   await page.goto(`${FUNCTIONS_URL}/followerPage/unknown`);

@@ -126,7 +126,10 @@ test("Trips with the longest names, one fix and no fix", async ({ page }) => {
   });
   await openSignedInApp(page, { skipper });
   await openHistory(page);
-  await page.getByText(/^No track/).waitFor();
+  await page
+    .getByText(/^No track/)
+    .first()
+    .waitFor();
   await captureScreen(page, "history/list-longest-names", { includeSmall: true });
 
   await captureDetail(page, LONGEST_NAME, "longest-names", { includeSmall: true });

@@ -116,10 +116,11 @@ test("device warnings", async ({ page }) => {
   await setPhoneState(page, { locationAccess: FULL_ACCESS, position: null });
   await advanceMinutes(page, 12);
   await captureScreen(page, "trip/warning-stale-fix");
+});
 
+test("delayed alerts", async ({ page }) => {
   await refuseRequests(page, "getHealth", 503, "alertsDelayed");
-  await page.reload();
-  await pressRow(page, "Trip under way");
+  await openPassage(page);
   await setPhoneState(page, { batteryPercent: 14, hasNotificationPermission: false });
   await waitForText(page, "Alerts may be late");
   await captureScreen(page, "trip/warning-alerts-delayed");

@@ -5,7 +5,7 @@ import express from "express";
 import { HOST } from "../../dev/config";
 
 /** Parses bodies as the Cloud Functions runtime does, and routes `/<name>` to each HTTPS function. */
-export function createFunctionsRouter(functions) {
+function createFunctionsRouter(functions) {
   const bodyOptions = {
     limit: "32mb",
     verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),

@@ -16,9 +16,10 @@ beforeAll(() => {
   // Real responses and timers update state at any moment, not only inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-  // The bottom sheet warns for each scroll view, because the test renderer has no native nodes.
+  // The bottom sheet and Reanimated warn for scroll views, because the test renderer has no native nodes.
   const { warn } = console;
   console.warn = (message, ...details) => {
-    if (!String(message).includes("scrollable node handle")) warn(message, ...details);
+    if (!/scrollable node handle|animatedRef is not initialized/.test(message))
+      warn(message, ...details);
   };
 });
