@@ -30,6 +30,20 @@ it("offers a prepared text to a new contact", async () => {
   ]);
 });
 
+it("names a contact that was added during a trip in the trip's status", async () => {
+  await startSailPlan(app);
+  await screen.findByText(/^Sam and Priya get a text/);
+  await pressButton(/^Sam and Priya/);
+  await pressButton("Add a contact");
+  await fillFields(NEW_CONTACT_FIELDS);
+
+  await pressButton("Save contact");
+
+  await pressButton("Not now");
+  await pressButton("Back");
+  expect(await screen.findByText(/^Sam, Priya and Lee get a text/)).toBeOnTheScreen();
+});
+
 it("keeps the typed text when a save fails", async () => {
   await pressInProfile(/^Emergency contacts/, "Add a contact");
   await fillFields(NEW_CONTACT_FIELDS);

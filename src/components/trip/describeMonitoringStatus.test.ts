@@ -33,6 +33,12 @@ it("warns once the ETA has passed", () => {
   );
 });
 
+it("warns that an unregistered plan past its ETA can alert as soon as it is sent", () => {
+  const { message } = describeStatus({ kind: "registrationPending" }, { now: trip.etaAt + 1 });
+
+  expect(message).toContain("after 17:15, your contacts get an overdue text at once");
+});
+
 it("keeps the acknowledged alert time while a new ETA is unsent", () => {
   expect(describeStatus({ kind: "changePending", alert, pendingEtaAt })).toMatchObject({
     title: "New ETA (18:00) not sent yet",

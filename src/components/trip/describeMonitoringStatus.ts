@@ -2,6 +2,7 @@ import { describeErrorCode } from "../../../api/describeError";
 import { formatTime } from "../../../domain/format/localTime";
 import { formatCount, formatFirstNames } from "../../../domain/format/words";
 import type { ContactTextKind } from "../../../domain/messages/contactTexts";
+import { calculateAlertAt } from "../../../domain/trip/eta";
 import type { Trip } from "../../../domain/trip/trip";
 import type { Tone } from "../../theme/colors";
 import type {
@@ -40,6 +41,14 @@ export function describeScheduledAlert(
   if (now > alertAt) return `${names} may have had an overdue text at ${time}.`;
   const verb = recipients.length === 1 ? "gets" : "get";
   return `${names} ${verb} a text at ${time} unless you end the trip.`;
+}
+
+function describePendingRegistration(trip: Trip, now: number): string {
+  const message = "We’ll keep trying to send your sail plan.";
+  if (trip.mode === "trackOnly" || now <= trip.etaAt) return message;
+
+  const time = formatTime(calculateAlertAt(trip.etaAt), now);
+  return `${message} If it gets through after ${time}, your contacts get an overdue text at once.`;
 }
 
 function describeUnsentEnd(alert: ScheduledAlert | null, mode: Trip["mode"], now: number): string {
@@ -105,7 +114,7 @@ export function describeMonitoringStatus(trackedTrip: TrackedTrip, now: number):
       return {
         tone: "warning",
         title: "Not registered yet: nobody will be alerted",
-        message: "We’ll keep trying to send your sail plan.",
+        message: describePendingRegistration(trip, now),
         contactText: "unregisteredPlan",
       };
     case "changePending":

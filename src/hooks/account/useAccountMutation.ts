@@ -10,12 +10,16 @@ import { useServices } from "../../store/ServicesContext";
 export function useAccountMutation<Request>(
   sendRequest: (api: ApiClient, request: Request) => Promise<Account>,
 ) {
-  const { api, crashReports } = useServices();
+  const { api, crashReports, tracker } = useServices();
   const setAccount = useSetAccount();
   return useMutation({
     mutationFn: (request: Request) => sendRequest(api, request),
     onMutate: () => Keyboard.dismiss(),
-    // The server has the change, so a failure to cache it is not a failed save.
-    onSuccess: (account) => setAccount(account).catch(crashReports.captureError),
+    async onSuccess(account) {
+      // The active trip's recipients follow the account's contacts.
+      void tracker.syncNow();
+      // The server has the change, so a failure to cache it is not a failed save.
+      await setAccount(account).catch(crashReports.captureError);
+    },
   });
 }

@@ -147,7 +147,7 @@ it("shows each reminder once while the location task runs", async () => {
 
   expect(listTitles(app)).toEqual([
     "Your ETA is in 15 minutes",
-    "You’re due in now",
+    "You’re due now",
     "You’re 10 minutes past your ETA",
     "You’re overdue",
   ]);

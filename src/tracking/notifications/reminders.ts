@@ -15,7 +15,7 @@ type Occasion = { name: string; title: string; dueAt: number | null; cause?: str
 
 const ETA_OCCASIONS = [
   { name: "beforeEta", offsetMs: -15 * MINUTE_MS, title: "Your ETA is in 15 minutes" },
-  { name: "atEta", offsetMs: 0, title: "You’re due in now" },
+  { name: "atEta", offsetMs: 0, title: "You’re due now" },
   { name: "afterEta", offsetMs: 10 * MINUTE_MS, title: "You’re 10 minutes past your ETA" },
   { name: "atAlert", offsetMs: GRACE_PERIOD_MS, title: "You’re overdue" },
 ];

@@ -1,4 +1,4 @@
-import { add, arrowUp, pencil, person } from "ionicons/icons";
+import { add, arrowUp, createOutline, person } from "ionicons/icons";
 
 import type { EditorTarget } from "./AccountEditor";
 import { reorderContacts } from "../../../api/contacts/reorderContacts";
@@ -45,7 +45,7 @@ export function ContactsSection({ contacts, onEdit }: Props) {
               />
             )}
             <IconButton
-              icon={pencil}
+              icon={createOutline}
               label={`Edit ${contact.name}`}
               onClick={() => onEdit({ kind: "contact", contact })}
             />

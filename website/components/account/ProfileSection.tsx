@@ -1,4 +1,4 @@
-import { helpBuoy, pencil, person } from "ionicons/icons";
+import { helpBuoy, createOutline, person } from "ionicons/icons";
 
 import type { EditorTarget } from "./AccountEditor";
 import type { Profile } from "../../../domain/account/account";
@@ -15,7 +15,7 @@ export function ProfileSection({ profile: { name, mobile, assistanceNumber }, on
       <ul className="rows">
         <ListRow icon={person} title={name} subtitle={formatPhoneNumber(mobile)}>
           <IconButton
-            icon={pencil}
+            icon={createOutline}
             label="Edit your details"
             onClick={() => onEdit({ kind: "profile" })}
           />

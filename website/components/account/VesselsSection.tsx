@@ -1,4 +1,4 @@
-import { add, boat, pencil } from "ionicons/icons";
+import { add, boat, createOutline } from "ionicons/icons";
 
 import type { EditorTarget } from "./AccountEditor";
 import { describeErrorCode } from "../../../api/describeError";
@@ -31,7 +31,7 @@ export function VesselsSection({ vessels, onEdit }: Props) {
             subtitle={describeVessel(vessel)}
           >
             <IconButton
-              icon={pencil}
+              icon={createOutline}
               label={`Edit ${vessel.name}`}
               onClick={() => onEdit({ kind: "vessel", vessel })}
             />
