@@ -25,6 +25,12 @@ it("gives a calling channel to every VHF station except the safety broadcasts", 
   expect(withoutChannel).toEqual(vhf.filter(({ tags }) => tags.broadcastChannel));
 });
 
+it("gives no calling channel to a safety broadcast", () => {
+  const callable = vhf.filter(({ tags }) => tags.type === "safetyBroadcast" && tags.channel);
+
+  expect(callable).toEqual([]);
+});
+
 // Replace these expectations after importing another coast.
 describe("the starter set", () => {
   const SOLENT = { lat: 50.76, lon: -1.2 };
@@ -48,9 +54,9 @@ describe("the starter set", () => {
 
   it.each([
     ["ports", 30],
-    ["lifeboat", 7],
+    ["lifeboat", 10],
     ["vhf", 15],
-    ["diving", 5],
+    ["diving", 10],
   ])("has in %s at least %d POIs within 40 km of the Solent", (category, minCount) => {
     expect(selectNearbyPois(dataset[category], SOLENT, 40).length).toBeGreaterThanOrEqual(minCount);
   });
@@ -61,6 +67,14 @@ describe("the starter set", () => {
     expect(regionNames.filter((name) => dataset[category].some(REGIONS[name]))).toEqual(
       regionNames,
     );
+  });
+
+  it("gives a port the channel of the VHF station with the same name", () => {
+    const mismatched = ports.filter((port) =>
+      vhf.some(({ name, tags }) => name === port.name && tags.channel !== port.tags.channel),
+    );
+
+    expect(mismatched).toEqual([]);
   });
 
   it("has no POI outside the UK and Ireland", () => {
