@@ -104,7 +104,8 @@ it("reports what it skipped and why", async () => {
 
 describe.each([
   ["cut-off JSON", '{"elements":[{"type":', /bad\.json.*SyntaxError/],
-  ["GeoJSON", '{"type":"FeatureCollection","features":[]}', /at elements/],
+  ["GeoJSON", '{"type":"FeatureCollection","features":[]}', /at elements\n.*not GeoJSON/],
+  ["XML", '<?xml version="1.0"?><osm/>', /\[out:json\] query/],
   [
     "a latitude of 91",
     JSON.stringify({ elements: [{ ...marina, lat: 91 }] }),

@@ -33,6 +33,8 @@ const responseSchema = z.object({
 });
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
+const FORMAT_HINT =
+  "Expected the complete raw response to an [out:json] query, not GeoJSON or XML.";
 
 function parseResponse(json: string): OverpassElement[] {
   const { data, error } = responseSchema.safeParse(JSON.parse(json));
@@ -56,7 +58,8 @@ export async function readOverpassFile(filePath: string): Promise<OverpassElemen
     );
     return parseResponse(json);
   } catch (error) {
-    throw new Error(`Cannot read ${filePath} as Overpass JSON. ${String(error)}`, { cause: error });
+    const message = `Cannot read ${filePath} as Overpass JSON. ${String(error)}\n${FORMAT_HINT}`;
+    throw new Error(message, { cause: error });
   }
 }
 
