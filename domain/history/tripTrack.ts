@@ -1,8 +1,8 @@
 import { getReplayFrame } from "./replayFrame";
-import { type Fix, isApproximate } from "../track/fix";
+import type { Fix } from "../track/fix";
 import { decodeReport, type Report } from "../track/reportCodec";
 import { simplifyTrack } from "../track/simplifyTrack";
-import { calculateTrackDistanceNm, selectPlausibleFixes } from "../track/trackDistance";
+import { selectPlausibleFixes, selectPreciseFixes, sumLegsNm } from "../track/trackDistance";
 import { calculateAverageSpeedKn, calculateTopSpeedKn } from "../track/trackStatistics";
 
 const PROFILE_PERIOD_COUNT = 40;
@@ -21,12 +21,6 @@ export type TripTrack = {
   speedProfileKn: number[];
 };
 
-/** Approximate fixes scatter the line, so they are used only when the trip has no other. */
-function selectUsableFixes(fixes: Fix[]): Fix[] {
-  const preciseFixes = fixes.filter((fix) => !isApproximate(fix));
-  return selectPlausibleFixes(preciseFixes.length > 0 ? preciseFixes : fixes);
-}
-
 function calculateSpeedProfileKn(fixes: Fix[]): number[] {
   return Array.from({ length: PROFILE_PERIOD_COUNT }, (_, periodIndex) => {
     let totalKn = 0;
@@ -40,9 +34,12 @@ function calculateSpeedProfileKn(fixes: Fix[]): number[] {
 
 /** Decodes, measures and simplifies a trip's reports, which may be in any order. */
 export function prepareTripTrack(reports: readonly Report[]): TripTrack {
-  const fixes = selectUsableFixes(reports.map(decodeReport));
+  const recordedFixes = reports.map(decodeReport);
+  const preciseFixes = selectPreciseFixes(recordedFixes);
+  // Approximate fixes scatter the line, so they are used only when the trip has no other.
+  const fixes = preciseFixes.length > 0 ? preciseFixes : selectPlausibleFixes(recordedFixes);
   const durationMs = (fixes.at(-1)?.recordedAt ?? 0) - (fixes[0]?.recordedAt ?? 0);
-  const distanceNm = calculateTrackDistanceNm(fixes);
+  const distanceNm = sumLegsNm(preciseFixes);
   return {
     fixes,
     line: simplifyTrack(fixes),

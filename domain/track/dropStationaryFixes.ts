@@ -34,5 +34,7 @@ function isStop(cluster: Cluster): boolean {
 
 /** Reduces each stop, at anchor or on a berth, to its first fix. `fixes` must be in time order. */
 export function dropStationaryFixes(fixes: readonly Fix[]): Fix[] {
-  return listClusters(fixes).flatMap((cluster) => (isStop(cluster) ? [cluster[0]] : cluster));
+  const stops = listClusters(fixes).filter(isStop);
+  const stationaryFixes = new Set(stops.flatMap((stop) => stop.slice(1)));
+  return fixes.filter((fix) => !stationaryFixes.has(fix));
 }

@@ -91,15 +91,19 @@ export function selectPlausibleFixes(fixes: readonly Fix[]): Fix[] {
   return dropSpikes(extendTrack(reversedTrack.reverse(), sortedFixes.slice(endIndex)));
 }
 
+/** Like `selectPlausibleFixes`, and without the approximate fixes. */
+export function selectPreciseFixes(fixes: readonly Fix[]): Fix[] {
+  return selectPlausibleFixes(fixes.filter((fix) => !isApproximate(fix)));
+}
+
 function calculateLegThresholdM(fixes: readonly Fix[]): number {
   const thresholdM = LEG_TO_JITTER_RATIO * estimateJitterM(fixes);
   return Math.min(Math.max(thresholdM, LEG_THRESHOLD_M.min), LEG_THRESHOLD_M.max);
 }
 
-/** Returns the distance travelled, ignoring jitter and implausible fixes, in any input order. */
-export function calculateTrackDistanceNm(fixes: readonly Fix[]): number {
-  const plausibleFixes = selectPlausibleFixes(fixes.filter((fix) => !isApproximate(fix)));
-  const movingFixes = dropStationaryFixes(plausibleFixes);
+/** Returns the distance along a result of `selectPreciseFixes`, ignoring jitter. */
+export function sumLegsNm(preciseFixes: readonly Fix[]): number {
+  const movingFixes = dropStationaryFixes(preciseFixes);
   const thresholdM = calculateLegThresholdM(movingFixes);
   let totalNm = 0;
   let legStart: Fix | undefined;
@@ -111,4 +115,9 @@ export function calculateTrackDistanceNm(fixes: readonly Fix[]): number {
     legStart = fix;
   }
   return totalNm;
+}
+
+/** Returns the distance travelled, ignoring jitter and implausible fixes, in any input order. */
+export function calculateTrackDistanceNm(fixes: readonly Fix[]): number {
+  return sumLegsNm(selectPreciseFixes(fixes));
 }

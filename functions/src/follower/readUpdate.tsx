@@ -9,10 +9,10 @@ import { renderTrip, toReadings } from "./renderTrip";
 import { resolveLink } from "./resolveLink";
 import type { FollowerUpdate } from "../../../domain/follower/followerUpdate";
 import { encodeTrack } from "../../../domain/follower/trackCodec";
-import { type Fix, isApproximate } from "../../../domain/track/fix";
+import type { Fix } from "../../../domain/track/fix";
 import { decodeReport } from "../../../domain/track/reportCodec";
 import { simplifyTrack } from "../../../domain/track/simplifyTrack";
-import { selectPlausibleFixes } from "../../../domain/track/trackDistance";
+import { selectPreciseFixes } from "../../../domain/track/trackDistance";
 import type { Dependencies } from "../dependencies";
 import { readReportsSince } from "../trips/reportChunks";
 import type { TripDocument } from "../trips/tripDocument";
@@ -33,8 +33,7 @@ async function readNewFixes(
 ): Promise<Fix[]> {
   if (cursor >= trip.reportCount) return [];
   const fixes = (await readReportsSince(firestore, trip.id, cursor)).map(decodeReport);
-  const preciseFixes = fixes.filter((fix) => !isApproximate(fix));
-  return simplifyTrack(selectPlausibleFixes(preciseFixes), MAX_TRACK_POINT_COUNT);
+  return simplifyTrack(selectPreciseFixes(fixes), MAX_TRACK_POINT_COUNT);
 }
 
 /** Returns what has changed since the `cursor` and `revision` in `query`. */
