@@ -30,13 +30,13 @@ export function SimulatedDialog({ store }: Props) {
             {dialog.message}
           </AppText>
         </View>
-        <Touchable style={styles.button} onPress={() => dialog.answer(true)}>
+        <Touchable style={styles.button} onPress={() => dialog.submitAnswer(true)}>
           <AppText variant="bodyStrong" color={dialog.isDestructive ? "danger" : "primary"}>
             {dialog.confirmLabel}
           </AppText>
         </Touchable>
         {dialog.cancelLabel && (
-          <Touchable style={styles.button} onPress={() => dialog.answer(false)}>
+          <Touchable style={styles.button} onPress={() => dialog.submitAnswer(false)}>
             <AppText color="primary">{dialog.cancelLabel}</AppText>
           </Touchable>
         )}

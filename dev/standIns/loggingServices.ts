@@ -10,11 +10,11 @@ type LoggingServices = Pick<
 export function createLoggingServices(store: PhoneStore): LoggingServices {
   function showDialog(request: ConfirmationRequest): Promise<boolean> {
     return new Promise((resolve) => {
-      function answer(isConfirmed: boolean): void {
+      function submitAnswer(isConfirmed: boolean): void {
         store.setState({ dialog: null });
         resolve(isConfirmed);
       }
-      store.setState({ dialog: { ...request, answer } });
+      store.setState({ dialog: { ...request, submitAnswer } });
     });
   }
 

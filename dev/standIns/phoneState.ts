@@ -20,7 +20,7 @@ export type PhoneState = {
   /** Null while the location task is stopped. */
   locationUpdates: LocationUpdateOptions | null;
   /** A dialog without `cancelLabel` has one button. */
-  dialog: (ConfirmationRequest & { answer(isConfirmed: boolean): void }) | null;
+  dialog: (ConfirmationRequest & { submitAnswer(isConfirmed: boolean): void }) | null;
   log: LogEntry[];
 };
 

@@ -40,5 +40,5 @@ export function createSimulatedNotifications(store: PhoneStore, clock: ClockServ
     onResponse: responses.subscribe,
   };
 
-  return { service, listScheduled: () => [...scheduled.values()], respond: responses.emit };
+  return { service, listScheduled: () => [...scheduled.values()], emitResponse: responses.emit };
 }

@@ -84,6 +84,6 @@ export function createSimulatedPhone({
     deliverFixes: location.deliverFixes,
     deliverPush: pushMessages.emit,
     listScheduledNotifications: notifications.listScheduled,
-    respondToNotification: notifications.respond,
+    respondToNotification: notifications.emitResponse,
   };
 }

@@ -5,14 +5,14 @@ import { darkColors, lightColors } from "./colors";
 const TONES = ["primary", "success", "warning", "danger"];
 const TINTS = TONES.map((tone) => `${tone}Tint`);
 
-const combine = (texts, backgrounds) =>
+const listColorPairs = (texts, backgrounds) =>
   texts.flatMap((text) => backgrounds.map((background) => [text, background]));
 
 const TEXT_AND_BACKGROUND_PAIRS = [
-  ...combine(["text", "textMuted", ...TONES], ["background", "surface"]),
-  ...combine(["text", "textMuted"], TINTS),
+  ...listColorPairs(["text", "textMuted", ...TONES], ["background", "surface"]),
+  ...listColorPairs(["text", "textMuted"], TINTS),
   ...TONES.map((tone) => [tone, `${tone}Tint`]),
-  ...combine(["onSolid"], ["emergency", "brand", "brandDeep"]),
+  ...listColorPairs(["onSolid"], ["emergency", "brand", "brandDeep"]),
   ["onPrimary", "primary"],
   ["background", "text"],
   ["textMuted", "mapLand"],

@@ -72,7 +72,7 @@ it("keeps a vessel named <script> as text", async () => {
 it.each(["shareUrl", "contactUrl"])("gives no trip data by the %s after the end", async (link) => {
   const trip = await registerFollowedTrip(server, skipper);
   await trip.postReports([[now, 50.76543, -1.2, 8, 5]]);
-  await trip.end();
+  await trip.endTrip();
 
   const text = await fetchPageAndPoll(trip[link]);
 
@@ -82,7 +82,7 @@ it.each(["shareUrl", "contactUrl"])("gives no trip data by the %s after the end"
 
 it("still says that the trip ended after its deletion", async () => {
   const trip = await registerFollowedTrip(server, skipper);
-  await trip.end();
+  await trip.endTrip();
 
   await deleteTrip(skipper.api, trip.tripId);
 

@@ -17,7 +17,7 @@ beforeAll(async () => {
   server = await startTestServer();
   const skipper = await server.createSkipper();
   const trip = await registerTestTrip(server, skipper);
-  await trip.end();
+  await trip.endTrip();
   idToken = await skipper.auth.getIdToken(false);
   calls = [
     ...listEndpointCalls(skipper, server.clock.now(), trip.id),

@@ -31,7 +31,7 @@ async function renderIncompleteAccount() {
 
 async function confirmDialog({ phone }) {
   await waitFor(() => expect(phone.store.getState().dialog).not.toBeNull());
-  phone.store.getState().dialog.answer(true);
+  phone.store.getState().dialog.submitAnswer(true);
 }
 
 describe("registration", () => {

@@ -2,7 +2,7 @@ import { AxiosError } from "axios";
 
 /**
  * Returns an axios adapter for `server` that logs requests and injects faults. A fault is a function
- * that receives `forward`, which passes the request to the server, and returns the response.
+ * that receives `forwardRequest`, which passes the request to the server, and returns the response.
  */
 export function createFaultyNetwork(server) {
   const requests = [];
@@ -11,10 +11,10 @@ export function createFaultyNetwork(server) {
   async function httpAdapter(config) {
     const request = { name: config.url, body: config.params ?? JSON.parse(config.data) };
     requests.push(request);
-    const forward = () => server.handleRequest(request.name, request.body);
+    const forwardRequest = () => server.handleRequest(request.name, request.body);
     const index = queuedFaults.findIndex(({ name }) => name === null || name === request.name);
-    const [{ fault }] = index === -1 ? [{ fault: forward }] : queuedFaults.splice(index, 1);
-    return { ...(await fault(forward, config.signal)), config, headers: {} };
+    const [{ fault }] = index === -1 ? [{ fault: forwardRequest }] : queuedFaults.splice(index, 1);
+    return { ...(await fault(forwardRequest, config.signal)), config, headers: {} };
   }
 
   /** Applies `fault` to the next request to the endpoint `name`, or to any endpoint if null. */
@@ -27,9 +27,9 @@ export function createFaultyNetwork(server) {
     let releaseRequest;
     failOnce(
       name,
-      (forward, signal) =>
+      (forwardRequest, signal) =>
         new Promise((resolve, reject) => {
-          releaseRequest = () => resolve(forward());
+          releaseRequest = () => resolve(forwardRequest());
           signal.addEventListener("abort", () => reject(new AxiosError("canceled")));
         }),
     );
@@ -53,8 +53,8 @@ function dropRequest() {
 
 export const FAULTS = {
   dropRequest,
-  loseResponse(forward) {
-    forward();
+  loseResponse(forwardRequest) {
+    forwardRequest();
     dropRequest();
   },
   returnServerError: () => ({ status: 503, data: "Service Unavailable" }),

@@ -20,7 +20,7 @@ export async function registerFollowedTrip(server, skipper, overrides = {}) {
     tripId,
     shareUrl: buildFollowerUrl(server.functionsUrl, tripDocument.shareToken),
     contactUrl: buildFollowerUrl(server.functionsUrl, tripDocument.contactToken),
-    end: () => endTrip(api, { tripId, endedAt: server.clock.now(), finalReport: null }),
+    endTrip: () => endTrip(api, { tripId, endedAt: server.clock.now(), finalReport: null }),
     async postReports(allReports) {
       for (let index = 0; index < allReports.length; index += LIMITS.reportsPerRequest) {
         const reports = allReports.slice(index, index + LIMITS.reportsPerRequest);

@@ -23,13 +23,13 @@ export async function registerTestTrip({ clock, firestore }, skipper, overrides 
   return {
     id: tripId,
     request,
-    get: async () => (await getTrip(api, tripId)).trip,
+    getTrip: async () => (await getTrip(api, tripId)).trip,
     updatePlan: (edit, changedAt = clock.now()) => updatePlan(api, { tripId, changedAt, edit }),
     setFlagAlpha: (flagAlpha, fields = {}) =>
       setFlagAlpha(api, { tripId, flagAlpha, changedAt: clock.now(), position: null, ...fields }),
     postReports: (reports, fields = {}) =>
       postReports(api, { tripId, reports, batteryPercent: null, ...fields }),
-    end: (fields = {}) =>
+    endTrip: (fields = {}) =>
       endTrip(api, { tripId, endedAt: clock.now(), finalReport: null, ...fields }),
     readDocument: async () => (await firestore.doc(`trips/${tripId}`).get()).data(),
     readReports: () => readReports(firestore, tripId),

@@ -14,9 +14,9 @@ import type { KnownPosition } from "../../hooks/nearby/useNearbyPosition";
 import { radii, spacing } from "../../theme/metrics";
 import { createThemedStyles } from "../../theme/useTheme";
 import { AppText } from "../common/AppText";
-import { IconButton } from "../common/IconButton";
 import { BoatMarker } from "../map/BoatMarker";
 import { MapScreen } from "../map/MapScreen";
+import { RecentreButton } from "../map/RecentreButton";
 
 type Props = CategoryProps & { position: KnownPosition };
 
@@ -66,14 +66,7 @@ export function NearbyMap({ category, position, onCategoryChange }: Props) {
                 Not for navigation
               </AppText>
             </View>
-            {isCameraFree && (
-              <IconButton
-                icon="locate"
-                color="primary"
-                label="Recentre map"
-                onPress={() => setIsCameraFree(false)}
-              />
-            )}
+            {isCameraFree && <RecentreButton onPress={() => setIsCameraFree(false)} />}
           </>
         }
         snapPoints={SNAP_POINTS}

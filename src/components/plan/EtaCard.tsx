@@ -18,9 +18,10 @@ type Props = {
 };
 
 function getDueLabel(route: Route | null): string {
-  const placeName = route?.destination.name;
-  if (route && isOutAndBack(route)) return placeName ? `Due back at ${placeName}` : "Due back";
-  return `Due at ${placeName ?? "your destination"}`;
+  const destinationName = route?.destination.name;
+  if (route && isOutAndBack(route))
+    return destinationName ? `Due back at ${destinationName}` : "Due back";
+  return `Due at ${destinationName ?? "your destination"}`;
 }
 
 export function EtaCard({ route, etaAt, now, description, trailing }: Props) {

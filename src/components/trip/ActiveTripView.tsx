@@ -17,6 +17,7 @@ import type { TrackedTrip } from "../../tracking/trackerTypes";
 import { IconButton } from "../common/IconButton";
 import { MapScreen } from "../map/MapScreen";
 import { MapSheetContent } from "../map/MapSheetContent";
+import { RecentreButton } from "../map/RecentreButton";
 
 type Props = { trackedTrip: TrackedTrip; onEditPlan(): void; onMinimise(): void };
 
@@ -39,14 +40,7 @@ export function ActiveTripView({ trackedTrip, onEditPlan, onMinimise }: Props) {
         <>
           <View style={styles.controlGroup}>
             <IconButton icon="chevron-down" label="Minimise trip" onPress={onMinimise} />
-            {isCameraFree && (
-              <IconButton
-                icon="locate"
-                color="primary"
-                label="Recentre map"
-                onPress={() => setIsCameraFree(false)}
-              />
-            )}
+            {isCameraFree && <RecentreButton onPress={() => setIsCameraFree(false)} />}
           </View>
           <EmergencyButton />
         </>

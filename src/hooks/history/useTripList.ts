@@ -14,7 +14,7 @@ import { useServices } from "../../store/ServicesContext";
 
 const OLDER_TRIPS_QUERY_KEY = ["olderTrips"];
 
-/** Older pages are a separate query, so that a refresh and the stored list stay one page long. */
+/** Older pages are a separate query, so that a refreshTrips and the stored list stay one page long. */
 export function useTripList() {
   const { api, tracker } = useServices();
   const queryClient = useQueryClient();
@@ -36,7 +36,7 @@ export function useTripList() {
     return groupTripsByMonth(mergeTrips(recent.data?.trips ?? [], olderTrips));
   }, [recent.data, older.data]);
 
-  async function refresh(): Promise<void> {
+  async function refreshTrips(): Promise<void> {
     setIsRefreshing(true);
     void tracker.syncNow();
     const { isSuccess } = await recent.refetch();
@@ -53,7 +53,7 @@ export function useTripList() {
     isLoading: recent.isPending,
     error: recent.error,
     isRefreshing,
-    refresh,
+    refreshTrips,
     hasMore,
     loadMore,
     loadMoreError: older.isFetching ? null : older.error,

@@ -144,7 +144,7 @@ if (Platform.OS === "ios") {
 }
 
 describe("notification actions", () => {
-  async function respond(action, tripId = getTrip().id) {
+  async function pressNotificationAction(action, tripId = getTrip().id) {
     renderWithDialog(<App services={services} />);
     await screen.findByText("Trip under way");
     await act(async () => phone.respondToNotification({ action, tripId }));
@@ -163,7 +163,7 @@ describe("notification actions", () => {
   });
 
   it("asks before ending the trip", async () => {
-    await respond("endTrip");
+    await pressNotificationAction("endTrip");
 
     expect(await screen.findByText("End this trip?")).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe("notification actions", () => {
   it("ignores a notification of another trip", async () => {
     const { etaAt } = getTrip();
 
-    await respond("extend1Hour", "another-trip");
+    await pressNotificationAction("extend1Hour", "another-trip");
 
     expect(getTrip().etaAt).toBe(etaAt);
   });

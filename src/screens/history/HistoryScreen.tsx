@@ -13,13 +13,22 @@ import { useTripList } from "../../hooks/history/useTripList";
 import { spacing } from "../../theme/metrics";
 
 export function HistoryScreen() {
-  const { sections, isLoading, error, isRefreshing, refresh, hasMore, loadMore, loadMoreError } =
-    useTripList();
+  const {
+    sections,
+    isLoading,
+    error,
+    isRefreshing,
+    refreshTrips,
+    hasMore,
+    loadMore,
+    loadMoreError,
+  } = useTripList();
   const incompleteMonth = hasMore ? sections.at(-1)?.key : undefined;
 
   function renderPlaceholder() {
     if (isLoading) return <TripListSkeleton cardCount={5} label="Loading your trips" />;
-    if (error) return <ErrorState title="Can’t load your trips" error={error} onRetry={refresh} />;
+    if (error)
+      return <ErrorState title="Can’t load your trips" error={error} onRetry={refreshTrips} />;
     return <EmptyHistory />;
   }
 
@@ -46,7 +55,7 @@ export function HistoryScreen() {
           <View style={styles.header}>
             <ScreenTitle title="History" />
             {sections.length > 0 && (
-              <ErrorNotice title="Showing saved trips" error={error} onRetry={refresh} />
+              <ErrorNotice title="Showing saved trips" error={error} onRetry={refreshTrips} />
             )}
           </View>
         }
@@ -54,7 +63,7 @@ export function HistoryScreen() {
         ListFooterComponent={renderFooter()}
         // The error notice changes the list's height, which would trigger the request again.
         onEndReached={loadMoreError ? undefined : loadMore}
-        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshTrips} />}
         contentContainerStyle={styles.content}
       />
     </ScreenFrame>

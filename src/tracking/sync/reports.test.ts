@@ -39,7 +39,7 @@ it("drains a backlog in order on reconnection, a small batch first", async () =>
 
 it("delivers the newest position when the signal lasts for one request", async () => {
   const { app, tripId } = await startWithBacklog(1440);
-  app.network.failOnce(null, (forward) => forward());
+  app.network.failOnce(null, (forwardRequest) => forwardRequest());
   app.network.failOnce(null, FAULTS.dropRequest);
 
   await app.setPhoneState({ isConnected: true });

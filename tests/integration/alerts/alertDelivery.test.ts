@@ -87,7 +87,7 @@ describe("while the gateway is down", () => {
 
     await runCheck(server);
 
-    expect((await trip.get()).alertDeliveries).toMatchObject([
+    expect((await trip.getTrip()).alertDeliveries).toMatchObject([
       { status: "pending" },
       { status: "pending" },
     ]);
@@ -125,7 +125,7 @@ describe("when the gateway rejects one contact's number", () => {
   it("shows the skipper which text failed and which was accepted", async () => {
     await runCheck(server);
 
-    expect((await trip.get()).alertDeliveries).toMatchObject([
+    expect((await trip.getTrip()).alertDeliveries).toMatchObject([
       { name: "Sam Marsh", status: "failed" },
       { name: "Priya Nair", status: "accepted" },
     ]);
@@ -164,7 +164,7 @@ describe("the push", () => {
   });
 
   it.each([
-    ["End", () => trip.end()],
+    ["End", () => trip.endTrip()],
     ["an extension", () => trip.updatePlan({ etaAt: server.clock.now() + MINUTE_MS })],
   ])("is not returned after %s", async (_name, resolveAlert) => {
     await runCheck(server);

@@ -53,7 +53,7 @@ describe("the daily alert limit", () => {
   describe("once the trip of the tenth alert has ended", () => {
     beforeEach(async () => {
       await raiseAlertNumber(10);
-      await trip.end();
+      await trip.endTrip();
     });
 
     it("refuses a new plan", async () => {
@@ -67,13 +67,13 @@ describe("the daily alert limit", () => {
 
       const nextTrip = await registerTestTrip(server, skipper);
 
-      expect((await nextTrip.get()).status).toBe("active");
+      expect((await nextTrip.getTrip()).status).toBe("active");
     });
 
     it("allows a plan that has already ended", async () => {
       const nextTrip = await registerTestTrip(server, skipper, { endedAt: server.clock.now() });
 
-      expect((await nextTrip.get()).status).toBe("ended");
+      expect((await nextTrip.getTrip()).status).toBe("ended");
     });
 
     it("allows a track-only trip", async () => {

@@ -38,30 +38,30 @@ describe("End", () => {
   it("between the check's query and its marking prevents the alert", async () => {
     const { firestore } = server;
     jest.spyOn(firestore, "runTransaction").mockImplementationOnce(async (markTrip) => {
-      await trip.end();
+      await trip.endTrip();
       return firestore.runTransaction(markTrip);
     });
 
     await runCheck(server);
 
-    expect((await trip.get()).status).toBe("ended");
+    expect((await trip.getTrip()).status).toBe("ended");
     expect(server.gateway.texts).toEqual([]);
   });
 
   it("between marking and sending cancels the alert", async () => {
     await markOverdueTrips(server.firestore, server.clock.now());
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 2);
 
     expect(server.gateway.texts).toEqual([]);
   });
 
   it("concurrent with the check leaves no alert without its follow-up", async () => {
-    await Promise.all([runCheck(server), trip.end()]);
+    await Promise.all([runCheck(server), trip.endTrip()]);
     await runScheduledChecks(server, 1);
 
-    expect((await trip.get()).status).toBe("ended");
+    expect((await trip.getTrip()).status).toBe("ended");
     expect([[], ["overdue", "ended"]]).toContainEqual(listSamTextKinds());
   });
 
@@ -70,7 +70,7 @@ describe("End", () => {
     const sendingRun = runCheck(server);
     await firstSend;
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 1);
     release();
     await sendingRun;
@@ -83,7 +83,7 @@ describe("End", () => {
     const outage = refuseTexts(server.gateway);
     await runCheck(server);
 
-    await trip.end();
+    await trip.endTrip();
     outage.resume();
     await runScheduledChecks(server, 3);
 
@@ -95,7 +95,7 @@ describe("End", () => {
     const rowRefs = await server.firestore.collection("outbox").listDocuments();
     await leaseDueTexts(server.dependencies, trip.id, rowRefs);
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 2);
 
     expect(listSamTextKinds()).toEqual(["ended"]);
@@ -107,7 +107,7 @@ describe("End", () => {
     };
     await runCheck(server);
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 2);
 
     expect(listSamTextKinds()).toEqual(["overdue", "ended"]);
@@ -118,7 +118,7 @@ describe("End", () => {
     await runCheck(server);
     const outage = refuseTexts(server.gateway);
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 1);
     await deleteTripData(server.firestore, trip.id);
     outage.resume();
@@ -130,7 +130,7 @@ describe("End", () => {
   it("leaves no outbox row once it has been followed up", async () => {
     await runCheck(server);
 
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 1);
 
     expect(await server.firestore.collection("outbox").listDocuments()).toEqual([]);
@@ -159,7 +159,7 @@ describe("after an alert", () => {
 
   it("an extension and End within one minute give one follow-up, for the End", async () => {
     await extendByOneHour();
-    await trip.end();
+    await trip.endTrip();
     await runScheduledChecks(server, 2);
 
     expect(listSamTextKinds()).toEqual(["overdue", "ended"]);
@@ -180,7 +180,10 @@ describe("after an alert", () => {
     await trip.updatePlan({ etaAt: etaAt + 30 * MINUTE_MS }, startedAt + MINUTE_MS);
     await runScheduledChecks(server, 2);
 
-    expect(await trip.get()).toMatchObject({ status: "overdue", etaAt: etaAt + 30 * MINUTE_MS });
+    expect(await trip.getTrip()).toMatchObject({
+      status: "overdue",
+      etaAt: etaAt + 30 * MINUTE_MS,
+    });
     expect(listSamTextKinds()).toEqual(["overdue"]);
   });
 

@@ -32,7 +32,7 @@ it.each([
 
   await runCheck(server);
 
-  expect((await trip.get()).status).toBe(status);
+  expect((await trip.getTrip()).status).toBe(status);
   expect(server.gateway.texts).toHaveLength(textCount);
 });
 

@@ -17,7 +17,7 @@ beforeEach(async () => {
   trip = await registerTestTrip(server, skipper);
   server.clock.advanceTime(30 * MINUTE_MS);
 });
-afterEach(() => trip.end());
+afterEach(() => trip.endTrip());
 afterAll(() => server.close());
 
 const buildReportAt = (minute, lat, lon) => buildReport(startedAt + minute * MINUTE_MS, lat, lon);
@@ -87,11 +87,11 @@ it("takes the latest position from the first request of a backlog", async () => 
 it("records the battery level", async () => {
   await trip.postReports([buildReportAt(1)], { batteryPercent: 12 });
 
-  expect((await trip.get()).batteryPercent).toBe(12);
+  expect((await trip.getTrip()).batteryPercent).toBe(12);
 });
 
 it("accepts, after the end, only the reports recorded before it", async () => {
-  await trip.end({ endedAt: startedAt + 10 * MINUTE_MS });
+  await trip.endTrip({ endedAt: startedAt + 10 * MINUTE_MS });
 
   const response = await trip.postReports([buildReportAt(9), buildReportAt(11)]);
 

@@ -170,7 +170,7 @@ describe("a repeated registration", () => {
 
   it("does not reopen an ended trip", async () => {
     const trip = await registerTestTrip(server, skipper);
-    await trip.end();
+    await trip.endTrip();
 
     const response = await registerTrip(skipper.api, trip.request);
 

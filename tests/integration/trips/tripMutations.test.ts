@@ -20,7 +20,7 @@ beforeEach(async () => {
   trip = await registerTestTrip(server, skipper);
   server.clock.advanceTime(30 * MINUTE_MS);
 });
-afterEach(() => trip.end());
+afterEach(() => trip.endTrip());
 afterAll(() => server.close());
 
 describe("updatePlan", () => {
@@ -49,7 +49,7 @@ describe("updatePlan", () => {
 
     await trip.updatePlan({ personsOnBoard: 3, intervalSec: 1800 }, startedAt + MINUTE_MS);
 
-    expect(await trip.get()).toMatchObject({ personsOnBoard: 4, intervalSec: 1800 });
+    expect(await trip.getTrip()).toMatchObject({ personsOnBoard: 4, intervalSec: 1800 });
   });
 
   it("applies an edit that follows one dated far in the future", async () => {
@@ -58,7 +58,7 @@ describe("updatePlan", () => {
 
     await trip.updatePlan({ personsOnBoard: 4 });
 
-    expect((await trip.get()).personsOnBoard).toBe(4);
+    expect((await trip.getTrip()).personsOnBoard).toBe(4);
   });
 
   it("ignores the retry of an edit dated far in the future", async () => {
@@ -69,7 +69,7 @@ describe("updatePlan", () => {
 
     await trip.updatePlan({ personsOnBoard: 3 }, startedAt + DAY_MS);
 
-    expect((await trip.get()).personsOnBoard).toBe(4);
+    expect((await trip.getTrip()).personsOnBoard).toBe(4);
   });
 
   it("refuses an ETA that is not after the time of the edit", async () => {
@@ -114,7 +114,7 @@ describe("setFlagAlpha", () => {
   it("makes the request's position the latest", async () => {
     await trip.setFlagAlpha(true, { position: buildReport(server.clock.now(), 50.8) });
 
-    expect((await trip.get()).latestFix.lat).toBe(50.8);
+    expect((await trip.getTrip()).latestFix.lat).toBe(50.8);
   });
 
   it("ignores a delayed request that a later one has superseded", async () => {
@@ -122,19 +122,19 @@ describe("setFlagAlpha", () => {
 
     await trip.setFlagAlpha(true, { changedAt: startedAt + MINUTE_MS });
 
-    expect((await trip.get()).flagAlpha).toBe(false);
+    expect((await trip.getTrip()).flagAlpha).toBe(false);
   });
 });
 
 describe("endTrip", () => {
   it("revokes both tokens", async () => {
-    await trip.end();
+    await trip.endTrip();
 
     expect(await trip.readDocument()).toMatchObject({ shareToken: null, contactToken: null });
   });
 
   it("leaves the user without an active trip", async () => {
-    await trip.end();
+    await trip.endTrip();
 
     expect(await getActiveTrip(skipper.api)).toBeNull();
   });
@@ -142,29 +142,29 @@ describe("endTrip", () => {
   it("stores the final report", async () => {
     const finalReport = buildReport(server.clock.now());
 
-    await trip.end({ finalReport });
+    await trip.endTrip({ finalReport });
 
     expect(await trip.readReports()).toEqual([finalReport]);
   });
 
   it("ends the trip although its final report is invalid", async () => {
-    const response = await trip.end({ finalReport: "no fix" });
+    const response = await trip.endTrip({ finalReport: "no fix" });
 
     expect(response.trip).toMatchObject({ status: "ended", endedAt: server.clock.now() });
   });
 
   it("moves an endedAt that precedes the start to the start", async () => {
-    const response = await trip.end({ endedAt: startedAt - HOUR_MS });
+    const response = await trip.endTrip({ endedAt: startedAt - HOUR_MS });
 
     expect(response.trip.endedAt).toBe(startedAt);
   });
 
   it("leaves the next trip active when it is repeated", async () => {
     const previousTrip = trip;
-    await previousTrip.end();
+    await previousTrip.endTrip();
     trip = await registerTestTrip(server, skipper);
 
-    await previousTrip.end();
+    await previousTrip.endTrip();
 
     expect(await getActiveTrip(skipper.api)).toMatchObject({ id: trip.id });
   });
@@ -173,9 +173,9 @@ describe("endTrip", () => {
 it.each([
   ["updatePlan", () => trip.updatePlan({ personsOnBoard: 9 })],
   ["setFlagAlpha", () => trip.setFlagAlpha(true)],
-  ["endTrip", () => trip.end()],
+  ["endTrip", () => trip.endTrip()],
 ])("%s returns an ended trip unchanged", async (_endpoint, sendMutation) => {
-  const endResponse = await trip.end();
+  const endResponse = await trip.endTrip();
   server.clock.advanceTime(MINUTE_MS);
 
   expect(await sendMutation()).toEqual(endResponse);
