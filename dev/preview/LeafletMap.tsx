@@ -51,7 +51,12 @@ export function MapView({
   const attachMap = useCallback(
     (element: HTMLDivElement) => {
       const createdMap = createCoastlineMap(element, colors);
-      setMap(createdMap);
+      // A theme change replaces the map, which keeps the previous one's camera.
+      setMap((previousMap) =>
+        previousMap
+          ? createdMap.setView(previousMap.getCenter(), previousMap.getZoom(), { animate: false })
+          : createdMap,
+      );
       return () => void setTimeout(() => createdMap.remove());
     },
     [colors],

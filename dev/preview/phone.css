@@ -13,6 +13,11 @@ div[style*="safe-area-inset-top"] {
   scrollbar-width: none;
 }
 
+/* Unlike a phone, a browser scrolls a sheet's hidden overflow to reveal a control. */
+div[style*="overflow: hidden"] {
+  overflow: clip !important;
+}
+
 body {
   font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif;
 }

@@ -43,6 +43,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
 const useStyles = createThemedStyles((colors) => ({
   control: {
     flexDirection: "row",
+    flexWrap: "wrap",
     padding: 2,
     borderRadius: radii.button,
     borderWidth: 1,

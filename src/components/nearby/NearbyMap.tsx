@@ -21,6 +21,8 @@ import { RecentreButton } from "../map/RecentreButton";
 type Props = CategoryProps & { position: KnownPosition };
 
 const SNAP_POINTS = [144, "62%", "100%"];
+/** Larger text would cover the map. */
+const MAX_TITLE_SCALE = 1.4;
 
 export function NearbyMap({ category, position, onCategoryChange }: Props) {
   const styles = useStyles();
@@ -59,10 +61,15 @@ export function NearbyMap({ category, position, onCategoryChange }: Props) {
         controls={
           <>
             <View style={styles.title}>
-              <AppText role="heading" variant="section">
+              <AppText role="heading" variant="section" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
                 Nearby
               </AppText>
-              <AppText variant="caption" color="textMuted" style={styles.caution}>
+              <AppText
+                variant="caption"
+                color="textMuted"
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                style={styles.caution}
+              >
                 Not for navigation
               </AppText>
             </View>
