@@ -73,6 +73,8 @@ async function runWithEmulators(
   process.on("exit", () => child.kill());
   await once(child, "exit");
   exitCode = child.exitCode ?? 1;
+  // Discards the shutdown messages, so that the command's result is the last output.
+  emulators.stdout.unpipe().resume();
   stopEmulators();
 }
 
