@@ -55,10 +55,10 @@ export function describeErrorCode(code: string): string {
   return REFUSAL_TEXTS[code] ?? UNEXPECTED_ERROR_TEXT;
 }
 
-/** Returns the user-facing text for anything that an API or auth call rejects with. */
-export function describeError(error: unknown): string {
+/** Returns the user-facing text for what an API or auth call rejects with, or else `fallbackText`. */
+export function describeError(error: unknown, fallbackText = UNEXPECTED_ERROR_TEXT): string {
   if (error instanceof RefusalError) return describeErrorCode(error.code);
   if (error instanceof TransientError)
     return "Can’t reach Shoreward. Check your signal and try again.";
-  return UNEXPECTED_ERROR_TEXT;
+  return fallbackText;
 }

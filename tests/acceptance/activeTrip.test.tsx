@@ -122,7 +122,18 @@ it("points to the website when the End cannot be saved", async () => {
 
   await confirmEndTrip();
 
-  expect(await screen.findByLabelText("The trip has not ended")).toHaveTextContent(/website/);
+  expect(await screen.findByLabelText("Couldn’t end the trip")).toHaveTextContent(/website/);
+});
+
+it("gives the real cause when the trip ends while End awaits confirmation", async () => {
+  const app = await renderActiveTrip();
+  await pressButton("End trip");
+  await screen.findByLabelText("End this trip?");
+  await app.services.tracker.endTrip();
+
+  app.phone.store.getState().dialog.submitAnswer(true);
+
+  expect(await screen.findByText("That trip has already ended.")).toBeOnTheScreen();
 });
 
 it("leaves Active Trip when the trip has ended elsewhere", async () => {

@@ -5,7 +5,7 @@ import { useServices } from "../../store/ServicesContext";
 
 /**
  * Returns a function that runs `action` and resolves to whether it succeeded. A failure is reported
- * and shown in a system alert, with `failureMessage` or else the error's description.
+ * and shown in a system alert, with `fallbackText` if its cause is unknown.
  */
 export function useGuardedAction() {
   const { crashReports, dialogs } = useServices();
@@ -13,14 +13,14 @@ export function useGuardedAction() {
     async (
       failureTitle: string,
       action: () => Promise<unknown>,
-      failureMessage?: string,
+      fallbackText?: string,
     ): Promise<boolean> => {
       try {
         await action();
         return true;
       } catch (error) {
         crashReports.captureError(error);
-        await dialogs.showMessage(failureTitle, failureMessage ?? describeError(error));
+        await dialogs.showMessage(failureTitle, describeError(error, fallbackText));
         return false;
       }
     },

@@ -2,7 +2,7 @@ import type { Trip } from "../../../domain/trip/trip";
 import { useServices } from "../../store/ServicesContext";
 import { useGuardedAction } from "../common/useGuardedAction";
 
-const FAILURE_TITLE = "The trip has not ended";
+const FAILURE_TITLE = "Couldn’t end the trip";
 const UNSAVED_END_MESSAGE =
   "Your phone’s storage may be full. Free some space and try again, or end the trip on the Shoreward website.";
 
