@@ -9,11 +9,11 @@ import { createSkipper, createUniqueLogin } from "../../dev/seed/createSkipper";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../domain/units";
 import { buildSailPlanRequest } from "../../tests/support/tripRequests";
 import { captureScreen } from "../support/captureScreen";
+import { LONGEST_NAME } from "../support/longestNames";
 import { openSignedInApp, pressButton, setPhoneState } from "../support/previewApp";
 
 const PORTSMOUTH = { lat: 50.79, lon: -1.108, name: "Portsmouth" };
-const LONGEST_PERSON_NAME = "Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley-Smythe";
-const LONGEST_PLACE_NAME = "Royal Southampton Yacht Club visitors’ pontoon at Gins Reach";
+const LONGEST_DESTINATION_NAME = "Royal Southampton Yacht Club visitors’ pontoon at Gins Reach";
 const LONGEST_VESSEL_NAME = "Spirit of the Western Approaches XXXVIII";
 
 async function registerPastTrip(skipper, ageDays, durationMs, overrides = {}) {
@@ -71,20 +71,20 @@ test("the longest names and a deleted vessel", async ({ page }) => {
   const { updatedAt, ...vessel } = account.vessels[0];
   const vesselId = crypto.randomUUID();
   await saveProfile(api, {
-    name: LONGEST_PERSON_NAME,
+    name: LONGEST_NAME,
     mobile: "+447700900123",
     assistanceNumber: null,
   });
   await saveContact(api, {
     id: crypto.randomUUID(),
-    name: LONGEST_PERSON_NAME,
+    name: LONGEST_NAME,
     mobile: "+447700900321",
   });
   await saveVessel(api, { ...vessel, id: vesselId, name: LONGEST_VESSEL_NAME });
   await registerPastTrip(skipper, 14, HOUR_MS);
   await registerPastTrip(skipper, 7, 30 * HOUR_MS, {
     vesselId,
-    destination: { lat: 50.79, lon: -1.41, name: LONGEST_PLACE_NAME },
+    destination: { lat: 50.79, lon: -1.41, name: LONGEST_DESTINATION_NAME },
   });
   await deleteVessel(api, vessel.id);
   await openSignedInApp(page, { skipper });

@@ -61,6 +61,15 @@ test("monitored trip and its sheets", async ({ page }) => {
   await captureScreen(page, "trip/active-flag-alpha-and-panned");
 });
 
+test("out and back", async ({ page }) => {
+  await startPassage(page, await openSignedInApp(page), {
+    destination: { lat: 50.785, lon: -1.108, name: "Portsmouth" },
+  });
+  await waitForText(page, "Last report");
+  await advanceMinutes(page, 10);
+  await captureScreen(page, "trip/active-out-and-back");
+});
+
 test("without a signal", async ({ page }) => {
   const skipper = await openSignedInApp(page);
   await setPhoneState(page, { isConnected: false });

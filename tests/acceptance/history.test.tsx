@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { listTrips } from "../../api/history/listTrips";
 import { createSkipper, createUniqueLogin } from "../../dev/seed/createSkipper";
@@ -6,6 +6,7 @@ import { uploadTrack } from "../../dev/seed/uploadTrack";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { DAY_MS, MINUTE_MS } from "../../domain/units";
 import { buildStraightTrack, createPastTrip } from "../support/pastTrips";
+import { confirmEndTrip } from "../support/renderActiveTrip";
 import { pressButton, renderApp } from "../support/renderApp";
 import { testComponents } from "../support/testComponents";
 
@@ -43,8 +44,7 @@ async function recordTrip({ services, simulator, advanceTime, setPhoneState }) {
 }
 
 async function endTripFromHome() {
-  await pressButton("End trip");
-  fireEvent.press(within(await screen.findByLabelText("End this trip?")).getByText("End trip"));
+  await confirmEndTrip();
   await screen.findByRole("button", { name: "Done" });
 }
 

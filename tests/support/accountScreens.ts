@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton } from "./renderApp";
-import { buildSailPlanRequest } from "./tripRequests";
-import { sailPlanSchema } from "../../domain/trip/sailPlan";
+import { buildSailPlanStart } from "./trackedTrips";
 
 /** Fills the inputs of the topmost screen. `values` is keyed by label. */
 export async function fillFields(values) {
@@ -29,11 +28,6 @@ export async function pressInProfile(...buttonNames) {
 }
 
 export function startSailPlan({ services, skipper }) {
-  return services.tracker.startTrip({
-    mode: "sailPlan",
-    intervalSec: 300,
-    plan: sailPlanSchema.parse(buildSailPlanRequest(skipper, services.clock.now())),
-    vessel: skipper.account.vessels[0],
-    checkedItemIds: [],
-  });
+  const start = buildSailPlanStart(skipper.account.vessels[0], services.clock.now());
+  return services.tracker.startTrip(start);
 }

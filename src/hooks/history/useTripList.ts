@@ -14,7 +14,7 @@ import { useServices } from "../../store/ServicesContext";
 
 const OLDER_TRIPS_QUERY_KEY = ["olderTrips"];
 
-/** Older pages are a separate query, so that a refreshTrips and the stored list stay one page long. */
+/** Older pages are a separate query, so that a refresh and the stored list stay one page long. */
 export function useTripList() {
   const { api, tracker } = useServices();
   const queryClient = useQueryClient();
